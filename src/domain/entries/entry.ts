@@ -1,0 +1,89 @@
+import * as v from 'valibot';
+
+import { getDurationMin, type TimeRange } from '../time/time-range';
+import { formatTimestamp, parseTimestamp } from '../time/timestamp';
+import { MAX_DURATION_MIN, notesSchema, titleSchema } from './entry-rules';
+
+const storedEntrySchema = v.object({
+  id: v.string(),
+  title: titleSchema,
+  notes: notesSchema,
+  categoryId: v.string(),
+  startAt: v.string(),
+  endAt: v.string(),
+  durationMin: v.number(),
+  highImpact: v.boolean(),
+  createdAt: v.string(),
+  updatedAt: v.string(),
+});
+
+/** An entry as storage and backups hold it. */
+export type StoredEntry = v.InferOutput<typeof storedEntrySchema>;
+
+/** One logged activity, with `startAt` and `endAt` also parsed into a `TimeRange`. */
+export type Entry = StoredEntry & TimeRange;
+
+/** The fields that the user controls. The other fields are derived. */
+export type EntryValues = Pick<Entry, 'title' | 'notes' | 'categoryId' | 'highImpact'> & TimeRange;
+
+/** Validates a stored record. Returns null when it is invalid. */
+export function parseEntry(record: unknown): Entry | null {
+  const result = v.safeParse(storedEntrySchema, record);
+  if (!result.success) return null;
+
+  // The output is valibot's own copy. Extending it in place avoids a second copy of every entry.
+  const entry = result.output as Entry;
+  entry.startMs = parseTimestamp(entry.startAt);
+  entry.endMs = parseTimestamp(entry.endAt);
+  entry.durationMin = getDurationMin(entry);
+  const hasValidDuration = entry.durationMin >= 1 && entry.durationMin <= MAX_DURATION_MIN;
+  return hasValidDuration && entry.id !== '' ? entry : null;
+}
+
+export function toStoredEntry(entry: Entry): StoredEntry {
+  return {
+    id: entry.id,
+    title: entry.title,
+    notes: entry.notes,
+    categoryId: entry.categoryId,
+    startAt: entry.startAt,
+    endAt: entry.endAt,
+    durationMin: entry.durationMin,
+    highImpact: entry.highImpact,
+    createdAt: entry.createdAt,
+    updatedAt: entry.updatedAt,
+  };
+}
+
+export function createEntry(id: string, values: EntryValues, nowMs: number): Entry {
+  const createdAt = new Date(nowMs).toISOString();
+  return {
+    id,
+    title: values.title,
+    notes: values.notes,
+    categoryId: values.categoryId,
+    startAt: formatTimestamp(values.startMs),
+    endAt: formatTimestamp(values.endMs),
+    durationMin: getDurationMin(values),
+    highImpact: values.highImpact,
+    createdAt,
+    updatedAt: createdAt,
+    startMs: values.startMs,
+    endMs: values.endMs,
+  };
+}
+
+/** An unchanged time keeps its stored string, and with it the offset it was logged in. */
+export function updateEntry(entry: Entry, changes: Partial<EntryValues>, nowMs: number): Entry {
+  const updatedEntry = createEntry(entry.id, { ...entry, ...changes }, nowMs);
+  return {
+    ...updatedEntry,
+    startAt: updatedEntry.startMs === entry.startMs ? entry.startAt : updatedEntry.startAt,
+    endAt: updatedEntry.endMs === entry.endMs ? entry.endAt : updatedEntry.endAt,
+    createdAt: entry.createdAt,
+  };
+}
+
+export function compareByStart(first: TimeRange, second: TimeRange): number {
+  return first.startMs - second.startMs || first.endMs - second.endMs;
+}

@@ -1,0 +1,9 @@
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+
+/** Removes case and accents, so that `cafe` matches `Café`. */
+export function foldText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '');
+}

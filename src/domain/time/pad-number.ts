@@ -1,0 +1,4 @@
+/** Pads a non-negative integer to two digits. */
+export function padNumber(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
