@@ -1,0 +1,34 @@
+import type { Device, RegionalSettings } from '@/services/device';
+
+import appConfig from '../../app.json';
+
+export type FakeDevice = Device & {
+  timeZone: string;
+  settingsOpenCount: number;
+  reloadCount: number;
+};
+
+export function createFakeDevice(regionalSettings: Partial<RegionalSettings> = {}): FakeDevice {
+  const device: FakeDevice = {
+    timeZone: 'Europe/Berlin',
+    settingsOpenCount: 0,
+    reloadCount: 0,
+    appVersion: appConfig.expo.version,
+    regionalSettings: {
+      weekStart: 'mon',
+      clock: '24h',
+      dateOrder: 'dayFirst',
+      regionCode: 'GB',
+      ...regionalSettings,
+    },
+    getTimeZone: () => device.timeZone,
+    generateUuid: () => crypto.randomUUID(),
+    openSystemSettings: async () => {
+      device.settingsOpenCount += 1;
+    },
+    reloadApp: async () => {
+      device.reloadCount += 1;
+    },
+  };
+  return device;
+}

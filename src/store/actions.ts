@@ -1,0 +1,105 @@
+import { FALLBACK_CATEGORY_ID, parseCategory, type Category } from '@/domain/categories/category';
+import { parseEntry, type Entry } from '@/domain/entries/entry';
+import type { Preferences } from '@/domain/settings/preferences';
+import type { ReminderSettings } from '@/domain/settings/reminder-settings';
+
+import type { InvalidValue } from './json-storage';
+import type { Mutation } from './reducer';
+import type { AppData, Repository } from './repository';
+
+/** Validated data with unique IDs. A record replaces the stored record with the same ID. */
+export type ImportedData = {
+  entries?: readonly Entry[];
+  categories?: readonly Category[];
+  preferences?: Partial<Preferences>;
+  reminders?: Partial<ReminderSettings>;
+  /** Quarantined, unless storage already holds the same value. */
+  invalidValues?: readonly InvalidValue[];
+};
+
+/** Each action is one atomic commit. It returns false, and changes nothing, if the commit fails. */
+export type StoreActions = {
+  /** Inserts or replaces by ID, and records the entry's category as last used. */
+  saveEntry: (entry: Entry) => boolean;
+  deleteEntry: (entryId: string) => boolean;
+  /** Undoes a deletion or an edit. A category deleted since then becomes its move target. */
+  restoreEntry: (entry: Entry) => boolean;
+  saveCategory: (category: Category) => boolean;
+  /** Moves the category's entries to `targetId`. */
+  deleteCategory: (categoryId: string, targetId: string) => boolean;
+  updatePreferences: (changes: Partial<Preferences>) => boolean;
+  updateReminders: (changes: Partial<ReminderSettings>) => boolean;
+  importData: (data: ImportedData) => boolean;
+};
+
+type WriteRunner = (write: (repository: Repository) => void) => boolean;
+
+export function createActions(runWrite: WriteRunner): StoreActions {
+  const targetIdsByDeletedId = new Map<string, string>();
+
+  function commitMutations(listMutations: (data: AppData) => Mutation[]): boolean {
+    return runWrite((repository) =>
+      repository.commitMutations(listMutations(repository.getData())),
+    );
+  }
+
+  function resolveCategoryId(categories: readonly Category[], categoryId: string): string {
+    if (categories.some(({ id }) => id === categoryId)) return categoryId;
+    const targetId = targetIdsByDeletedId.get(categoryId);
+    return targetId ? resolveCategoryId(categories, targetId) : FALLBACK_CATEGORY_ID;
+  }
+
+  return {
+    saveEntry: (entry) =>
+      commitMutations(() => [
+        { type: 'putEntries', entries: [requireValid(entry, parseEntry)] },
+        { type: 'updatePreferences', changes: { lastUsedCategoryId: entry.categoryId } },
+      ]),
+    deleteEntry: (entryId) =>
+      commitMutations(({ entries }) =>
+        entries.findById(entryId) ? [{ type: 'removeEntry', entryId }] : [],
+      ),
+    restoreEntry: (entry) =>
+      commitMutations(({ categories }) => {
+        const categoryId = resolveCategoryId(categories, entry.categoryId);
+        return [{ type: 'putEntries', entries: [{ ...entry, categoryId }] }];
+      }),
+    saveCategory: (category) =>
+      commitMutations(() => [
+        { type: 'putCategories', categories: [requireValid(category, parseCategory)] },
+      ]),
+    deleteCategory: (categoryId, targetId) => {
+      targetIdsByDeletedId.set(categoryId, targetId);
+      const updatedAt = new Date().toISOString();
+      return commitMutations(() => [{ type: 'removeCategory', categoryId, targetId, updatedAt }]);
+    },
+    updatePreferences: (changes) => commitMutations(() => [{ type: 'updatePreferences', changes }]),
+    updateReminders: (changes) => commitMutations(() => [{ type: 'updateReminders', changes }]),
+    importData: (data) => runWrite((repository) => commitImport(repository, data)),
+  };
+}
+
+/** An invalid record would be skipped at the next launch, so it must fail the save instead. */
+function requireValid<Item extends { id: string }>(
+  record: Item,
+  parseRecord: (record: unknown) => Item | null,
+): Item {
+  const validRecord = parseRecord(record);
+  if (!validRecord) throw new TypeError(`Record with id "${record.id}" failed validation`);
+  return validRecord;
+}
+
+function commitImport(repository: Repository, data: ImportedData): void {
+  const serializeValue = ({ key, text }: InvalidValue): string => JSON.stringify([key, text]);
+  // This also reads every month, so an imported entry replaces its stored copy in any month.
+  const storedValues = new Set(repository.listInvalidValues().map(serializeValue));
+  repository.commitMutations(
+    [
+      { type: 'putCategories', categories: data.categories ?? [] },
+      { type: 'putEntries', entries: data.entries ?? [] },
+      { type: 'updatePreferences', changes: data.preferences ?? {} },
+      { type: 'updateReminders', changes: data.reminders ?? {} },
+    ],
+    data.invalidValues?.filter((value) => !storedValues.has(serializeValue(value))),
+  );
+}
