@@ -1,0 +1,41 @@
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useUnsavedFormsStore } from './unsaved-forms';
+
+const DISCARD_PROMPT = {
+  title: 'Discard changes?',
+  message: "What you changed here won't be saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+/**
+ * Asks before any navigation closes a form with unsaved changes.
+ * Returns `releaseGuard`: call it after a save or a deletion, before navigating.
+ */
+export function useDiscardGuard(
+  isDirty: boolean,
+  confirmAction: (request: typeof DISCARD_PROMPT) => Promise<boolean>,
+): () => void {
+  const unsavedForms = useUnsavedFormsStore();
+  const [isReleased, setIsReleased] = useState(false);
+  const isGuarded = isDirty && !isReleased;
+
+  useEffect(() => {
+    if (!isGuarded) return;
+    unsavedForms.setState(({ formCount }) => ({ formCount: formCount + 1 }));
+    return () => unsavedForms.setState(({ formCount }) => ({ formCount: formCount - 1 }));
+  }, [isGuarded, unsavedForms]);
+
+  const disablePrevention = usePreventRemove(isGuarded, async ({ repeat }) => {
+    if (!(await confirmAction(DISCARD_PROMPT))) return;
+    setIsReleased(true);
+    repeat();
+  });
+
+  return function releaseGuard() {
+    setIsReleased(true);
+    disablePrevention();
+  };
+}
