@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/shell/app-root';
+import { ThemeContext, useSystemTheme } from '@/ui/theme';
+import { DialogHost } from '@dev/fakes/fake-dialogs';
+
+import { emulateFontScale } from './font-scale';
+import { createPreviewServices } from './preview-services';
+
+const searchParams = new URLSearchParams(window.location.search);
+const services = createPreviewServices(searchParams.get('scenario'));
+window.previewServices = services;
+if (searchParams.has('fontScale')) emulateFontScale(Number(searchParams.get('fontScale')));
+// The preview benchmark times the launch from here, which excludes generating the scenario.
+performance.mark('app-start');
+
+export function PreviewRoot(): ReactNode {
+  return (
+    <ThemeContext value={useSystemTheme()}>
+      <AppRoot services={services} />
+      <DialogHost dialogs={services.dialogs} />
+    </ThemeContext>
+  );
+}

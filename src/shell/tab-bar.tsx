@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
+import { COMPACT_FONT_SCALE } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+export const TABS = [
+  { routeName: 'index', href: '/', label: 'Timeline', icon: CalendarClock },
+  { routeName: 'insights', href: '/insights', label: 'Insights', icon: ChartPie },
+  { routeName: 'export', href: '/export', label: 'Export', icon: Share },
+  { routeName: 'settings', href: '/settings', label: 'Settings', icon: Settings },
+] as const;
+
+export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const selectedRouteName = state.routes[state.index]?.name;
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
+      {TABS.map(({ routeName, href, label, icon }) => {
+        const isSelected = routeName === selectedRouteName;
+        const color = isSelected ? 'textPrimary' : 'textSecondary';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => router.navigate(href)}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Icon icon={icon} size={22} color={color} strokeWidth={isSelected ? 2.1 : 1.75} />
+            </View>
+            <Text
+              variant="caption"
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={color}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6 },
+  indicator: {
+    paddingHorizontal: 17,
+    paddingVertical: 4,
+    borderRadius: 15,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: colors.fill },
+  label: { fontSize: 11 },
+}));

@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { advanceTime } from './render-app';
+
+type Name = string | RegExp;
+
+const ACTION_SETTLE_MS = 20;
+
+async function pressControl(role: string, name: Name) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(ACTION_SETTLE_MS);
+}
+
+export const pressButton = (name: Name) => pressControl('button', name);
+export const pressTab = (name: Name) => pressControl('tab', name);
+export const pressRadio = (name: Name) => pressControl('radio', name);
+
+export async function setSwitch(name: Name, value: boolean) {
+  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  await advanceTime(ACTION_SETTLE_MS);
+}
+
+/** Replaces the text of the field labelled `label`. */
+export async function enterText(label: Name, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Opens a picker from the button `fieldName`, and confirms a `YYYY-MM-DD` or `HH:mm` value. */
+export async function pickValue(fieldName: Name, value: string) {
+  await pressButton(fieldName);
+  await enterText('Picker value', value);
+  if (Platform.OS === 'ios') await pressButton('Done');
+}
