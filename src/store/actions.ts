@@ -21,6 +21,8 @@ export type ImportedData = {
 export type StoreActions = {
   /** Inserts or replaces by ID, and records the entry's category as last used. */
   saveEntry: (entry: Entry) => boolean;
+  /** `saveEntry` for an ID generated since launch, which spares searching the unread months. */
+  addEntry: (entry: Entry) => boolean;
   deleteEntry: (entryId: string) => boolean;
   /** Undoes a deletion or an edit. A category deleted since then becomes its move target. */
   restoreEntry: (entry: Entry) => boolean;
@@ -52,13 +54,11 @@ export function createActions(runWrite: WriteRunner): StoreActions {
   return {
     saveEntry: (entry) =>
       commitMutations(() => [
-        { type: 'putEntries', entries: [requireValid(entry, parseEntry)] },
-        { type: 'updatePreferences', changes: { lastUsedCategoryId: entry.categoryId } },
+        { type: 'removeEntry', entryId: entry.id },
+        ...listInsertMutations(entry),
       ]),
-    deleteEntry: (entryId) =>
-      commitMutations(({ entries }) =>
-        entries.findById(entryId) ? [{ type: 'removeEntry', entryId }] : [],
-      ),
+    addEntry: (entry) => commitMutations(() => listInsertMutations(entry)),
+    deleteEntry: (entryId) => commitMutations(() => [{ type: 'removeEntry', entryId }]),
     restoreEntry: (entry) =>
       commitMutations(({ categories }) => {
         const categoryId = resolveCategoryId(categories, entry.categoryId);
@@ -77,6 +77,13 @@ export function createActions(runWrite: WriteRunner): StoreActions {
     updateReminders: (changes) => commitMutations(() => [{ type: 'updateReminders', changes }]),
     importData: (data) => runWrite((repository) => commitImport(repository, data)),
   };
+}
+
+function listInsertMutations(entry: Entry): Mutation[] {
+  return [
+    { type: 'putEntries', entries: [requireValid(entry, parseEntry)] },
+    { type: 'updatePreferences', changes: { lastUsedCategoryId: entry.categoryId } },
+  ];
 }
 
 /** An invalid record would be skipped at the next launch, so it must fail the save instead. */

@@ -11,6 +11,8 @@ export type MonthCache = MonthSource & {
   listCachedMonthsWith: (entryIds: string[]) => UtcMonth[];
   /** Searches the raw text for an entry or category ID, which is much faster than parsing it. */
   listMonthsMentioning: (id: string) => UtcMonth[];
+  /** Returns the months that can hold `entryId`, read or not. */
+  listCandidateMonths: (entryId: string) => UtcMonth[];
   replaceMonth: (month: UtcMonth, entries: readonly Entry[]) => void;
 };
 
@@ -40,14 +42,6 @@ export function createMonthCache(storage: ReplicatedStorage, jsonStorage: JsonSt
     return cachedMonths.filter((month) => readMonth(month).some((entry) => ids.has(entry.id)));
   }
 
-  function findInMonths(months: Iterable<UtcMonth>, entryId: string): Entry | null {
-    for (const month of months) {
-      const entry = readMonth(month).find(({ id }) => id === entryId);
-      if (entry) return entry;
-    }
-    return null;
-  }
-
   function listMonthsMentioning(id: string): UtcMonth[] {
     const quotedId = JSON.stringify(id);
     return listMonths().filter((month) =>
@@ -55,11 +49,14 @@ export function createMonthCache(storage: ReplicatedStorage, jsonStorage: JsonSt
     );
   }
 
+  function listCandidateMonths(entryId: string): UtcMonth[] {
+    const cachedMonths = listCachedMonthsWith([entryId]);
+    return cachedMonths.length > 0 ? cachedMonths : listMonthsMentioning(entryId);
+  }
+
   function findById(entryId: string): Entry | null {
-    return (
-      findInMonths(entriesByMonth.keys(), entryId) ??
-      findInMonths(listMonthsMentioning(entryId), entryId)
-    );
+    const candidates = listCandidateMonths(entryId).flatMap(readMonth);
+    return candidates.find((entry) => entry.id === entryId) ?? null;
   }
 
   return {
@@ -68,6 +65,7 @@ export function createMonthCache(storage: ReplicatedStorage, jsonStorage: JsonSt
     findById,
     listCachedMonthsWith,
     listMonthsMentioning,
+    listCandidateMonths,
     replaceMonth: (month, entries) => entriesByMonth.set(month, entries),
   };
 }

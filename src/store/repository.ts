@@ -114,7 +114,7 @@ function listAffectedMonths(mutation: Mutation, monthCache: MonthCache): UtcMont
         ...mutation.entries.map((entry) => toUtcMonth(entry.startMs)),
       ];
     case 'removeEntry':
-      return monthCache.listCachedMonthsWith([mutation.entryId]);
+      return monthCache.listCandidateMonths(mutation.entryId);
     case 'removeCategory':
       return monthCache.listMonthsMentioning(mutation.categoryId);
     default:

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const TOAST_DURATION_MS = 5000;
 
-export type ToastRequest = { message: string; action?: { label: string; onPress: () => void } };
+export type ToastRequest = { message: string; onUndo?: () => void };
 
 export type Toast = ToastRequest & { id: number; expiresAtMs: number };
 

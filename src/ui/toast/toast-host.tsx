@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import Animated, {
   Easing,
   FadeInDown,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -29,7 +28,7 @@ export function ToastHost(): ReactNode {
   const { toast } = useStore(store);
   if (!toast) return null;
 
-  const { action } = toast;
+  const { onUndo } = toast;
   return (
     <Animated.View key={toast.id} entering={ENTERING_ANIMATION} style={styles.toast}>
       <Text
@@ -37,23 +36,23 @@ export function ToastHost(): ReactNode {
         variant="label"
         weight="regular"
         color="textInverse"
-        numberOfLines={action ? 2 : undefined}
+        numberOfLines={onUndo ? 2 : undefined}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.message}
       >
         {toast.message}
       </Text>
-      {action && (
+      {onUndo && (
         <>
           <Touchable
             onPress={() => {
               hideToast();
-              action.onPress();
+              onUndo();
             }}
-            style={styles.action}
+            style={styles.undoButton}
           >
             <Text variant="label" color="textInverse" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {action.label}
+              Undo
             </Text>
           </Touchable>
           <CountdownBar expiresAtMs={toast.expiresAtMs} />
@@ -74,7 +73,6 @@ function CountdownBar({ expiresAtMs }: { expiresAtMs: number }): ReactNode {
       withTiming(0, {
         duration: remainingMs,
         easing: Easing.linear,
-        reduceMotion: ReduceMotion.System,
       }),
     );
   }, [expiresAtMs, remainingRatio]);
@@ -96,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   message: { flex: 1, marginHorizontal: 18, marginVertical: 12 },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 8, paddingRight: 18 },
+  undoButton: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 8, paddingRight: 18 },
   countdown: {
     position: 'absolute',
     left: 0,
