@@ -23,6 +23,7 @@ export function CategoryFilterChips({
       <CategoryChip
         key={category.id}
         category={category}
+        role="checkbox"
         isSelected={isSelected}
         onPress={() => onChange(isSelected ? otherIds : [...otherIds, category.id])}
       />

@@ -1,15 +1,16 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { Formatter } from '@/domain/formatting/formatter';
 import type { DateRange } from '@/domain/time/date-range';
-import type { LocalDate } from '@/domain/time/local-date';
-import { FieldButton } from '@/ui/field-button';
+import { getEarlierDate, type LocalDate } from '@/domain/time/local-date';
 
-import { PickerSheet, type Picker } from './picker-sheet';
+import { PickerField, PickerFieldRow } from './picker-field';
+import type { Picker } from './picker-sheet';
 
-const FIELD_NAMES = ['from', 'to'] as const;
-const FIELD_LABELS = { from: 'From', to: 'To' };
+const FIELDS = [
+  { name: 'from', label: 'From' },
+  { name: 'to', label: 'To' },
+] as const;
 
 type DateRangeFieldsProps = {
   range: DateRange;
@@ -27,38 +28,23 @@ export function DateRangeFields({
   formatter,
   onChange,
 }: DateRangeFieldsProps): ReactNode {
-  const [openField, setOpenField] = useState<keyof DateRange | null>(null);
-
-  function changeField(fieldName: keyof DateRange, date: LocalDate): void {
-    const nextRange = { ...range, [fieldName]: date };
+  function changeField(name: keyof DateRange, date: LocalDate): void {
+    const nextRange = { ...range, [name]: date };
     onChange(nextRange.from <= nextRange.to ? nextRange : { from: date, to: date });
   }
 
   return (
-    <View style={styles.fields}>
-      {FIELD_NAMES.map((fieldName) => (
-        <FieldButton
-          key={fieldName}
-          label={FIELD_LABELS[fieldName]}
-          value={formatter.formatDate(range[fieldName], { month: 'short', year: true })}
-          onPress={() => setOpenField(fieldName)}
+    <PickerFieldRow>
+      {FIELDS.map(({ name, label }) => (
+        <PickerField
+          key={name}
+          picker={picker}
+          label={label}
+          text={formatter.formatDate(range[name], { month: 'short', year: true })}
+          request={{ mode: 'date', value: getEarlierDate(range[name], maximumDate), maximumDate }}
+          onChange={(date) => changeField(name, date)}
         />
       ))}
-      {openField && (
-        <PickerSheet
-          picker={picker}
-          title={FIELD_LABELS[openField]}
-          mode="date"
-          value={range[openField] < maximumDate ? range[openField] : maximumDate}
-          maximumDate={maximumDate}
-          onConfirm={(date) => changeField(openField, date)}
-          onClose={() => setOpenField(null)}
-        />
-      )}
-    </View>
+    </PickerFieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-});

@@ -5,7 +5,7 @@ import type { ReminderSettings } from '@/domain/settings/reminder-settings';
 
 import type { InvalidValue } from './json-storage';
 import type { Mutation } from './reducer';
-import type { AppData, Repository } from './repository';
+import type { Repository } from './repository';
 
 /** Validated data with unique IDs. A record replaces the stored record with the same ID. */
 export type ImportedData = {
@@ -32,23 +32,26 @@ export type StoreActions = {
   updatePreferences: (changes: Partial<Preferences>) => boolean;
   updateReminders: (changes: Partial<ReminderSettings>) => boolean;
   importData: (data: ImportedData) => boolean;
+  /** Maps a deleted category's ID to its move target, else to Work. Commits nothing. */
+  resolveCategoryId: (categoryId: string) => string;
 };
 
-type WriteRunner = (write: (repository: Repository) => void) => boolean;
-
-export function createActions(runWrite: WriteRunner): StoreActions {
+/** `runWrite` runs its argument, and returns false if that throws. */
+export function createActions(
+  getRepository: () => Repository,
+  runWrite: (write: () => void) => boolean,
+): StoreActions {
   const targetIdsByDeletedId = new Map<string, string>();
 
-  function commitMutations(listMutations: (data: AppData) => Mutation[]): boolean {
-    return runWrite((repository) =>
-      repository.commitMutations(listMutations(repository.getData())),
-    );
+  function commitMutations(listMutations: () => Mutation[]): boolean {
+    return runWrite(() => getRepository().commitMutations(listMutations()));
   }
 
-  function resolveCategoryId(categories: readonly Category[], categoryId: string): string {
+  function resolveCategoryId(categoryId: string): string {
+    const { categories } = getRepository().getData();
     if (categories.some(({ id }) => id === categoryId)) return categoryId;
     const targetId = targetIdsByDeletedId.get(categoryId);
-    return targetId ? resolveCategoryId(categories, targetId) : FALLBACK_CATEGORY_ID;
+    return targetId ? resolveCategoryId(targetId) : FALLBACK_CATEGORY_ID;
   }
 
   return {
@@ -60,22 +63,27 @@ export function createActions(runWrite: WriteRunner): StoreActions {
     addEntry: (entry) => commitMutations(() => listInsertMutations(entry)),
     deleteEntry: (entryId) => commitMutations(() => [{ type: 'removeEntry', entryId }]),
     restoreEntry: (entry) =>
-      commitMutations(({ categories }) => {
-        const categoryId = resolveCategoryId(categories, entry.categoryId);
-        return [{ type: 'putEntries', entries: [{ ...entry, categoryId }] }];
-      }),
+      commitMutations(() => [
+        {
+          type: 'putEntries',
+          entries: [{ ...entry, categoryId: resolveCategoryId(entry.categoryId) }],
+        },
+      ]),
     saveCategory: (category) =>
       commitMutations(() => [
         { type: 'putCategories', categories: [requireValid(category, parseCategory)] },
       ]),
     deleteCategory: (categoryId, targetId) => {
+      // A restored category can become a target. Dropping its old mapping prevents a cycle.
+      targetIdsByDeletedId.delete(targetId);
       targetIdsByDeletedId.set(categoryId, targetId);
       const updatedAt = new Date().toISOString();
       return commitMutations(() => [{ type: 'removeCategory', categoryId, targetId, updatedAt }]);
     },
     updatePreferences: (changes) => commitMutations(() => [{ type: 'updatePreferences', changes }]),
     updateReminders: (changes) => commitMutations(() => [{ type: 'updateReminders', changes }]),
-    importData: (data) => runWrite((repository) => commitImport(repository, data)),
+    importData: (data) => runWrite(() => commitImport(getRepository(), data)),
+    resolveCategoryId,
   };
 }
 

@@ -6,7 +6,7 @@ import { createActions, type StoreActions } from './actions';
 import type { InvalidValue } from './json-storage';
 import { migrateStorage, readSchemaVersion, SCHEMA_VERSION } from './migrations';
 import { createReplicatedStorage, type StorageChanges } from './replicated-storage';
-import { createRepository, toStoredPreferences, type AppData, type Repository } from './repository';
+import { createRepository, toStoredPreferences, type AppData } from './repository';
 import { PREFERENCES_KEY } from './storage-keys';
 
 export type AppStore = Omit<StoreApi<AppData>, 'setState'> &
@@ -38,9 +38,9 @@ export function createAppStore(
   let repository = createRepository(storage, diagnosticLog, defaultPreferences);
   const { setState, ...readApi } = createStore(repository.getData);
 
-  function runWrite(write: (repository: Repository) => void): boolean {
+  function runWrite(write: () => void): boolean {
     try {
-      write(repository);
+      write();
       return true;
     } catch (error) {
       diagnosticLog.recordEvent('Storage write failed', error);
@@ -73,7 +73,7 @@ export function createAppStore(
 
   return {
     ...readApi,
-    ...createActions(runWrite),
+    ...createActions(() => repository, runWrite),
     deleteAllData: () => runWrite(eraseStorage),
     listInvalidValues: () => repository.listInvalidValues(),
     repairStorage,

@@ -49,7 +49,7 @@ export function useFormatter(): Formatter {
   return useMemo(() => createFormatter(clock, dateOrder), [clock, dateOrder]);
 }
 
-/** Returns the device's picker with the user's preferences: the `picker` prop of `PickerSheet`. */
+/** Returns the device's picker with the user's preferences: the `picker` prop of `PickerButton`. */
 export function usePicker(): DateTimePicker & Pick<Preferences, 'clock' | 'weekStart'> {
   const { dateTimePicker } = useServices();
   const clock = usePreference('clock');

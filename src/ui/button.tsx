@@ -5,13 +5,7 @@ import { ActivityIndicator, Pressable, StyleSheet, View, type ViewProps } from '
 import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import {
-  COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  RADII,
-  type ColorName,
-} from './tokens';
+import { MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
 
 const VARIANT_COLORS = {
   primary: { background: 'textPrimary', content: 'textInverse' },
@@ -68,7 +62,7 @@ export function Button({
           variant={isCompact ? 'label' : 'heading'}
           color={content}
           isCentered
-          maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+          isCompact={isCompact}
           style={styles.label}
         >
           {label}

@@ -30,10 +30,12 @@ export function Chip({
   const colorStyle = isSelected
     ? getSelectedStyle(theme, accentColor)
     : { backgroundColor: theme.colors[background] };
+  // A radio or a checkbox is checked. A button, the default role, is selected.
+  const selectionProps = { [touchableProps.role ? 'aria-checked' : 'aria-selected']: isSelected };
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
+      {...selectionProps}
       {...touchableProps}
       style={[styles.target, style]}
     >

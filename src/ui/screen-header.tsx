@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ICON_BUTTON_INSET, IconButton } from './icon-button';
 import { Text } from './text';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN } from './tokens';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from './tokens';
 
 const CLOSE_BUTTONS = {
   close: { icon: X, label: 'Close' },
@@ -37,13 +37,7 @@ export function ScreenHeader({
           style={styles.closeButton}
         />
       </View>
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text role="heading" variant="heading" numberOfLines={1} isCompact style={styles.title}>
         {title}
       </Text>
       <View style={[styles.side, Boolean(action) && styles.action]}>{action}</View>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Text } from './text';
-import { COMPACT_FONT_SCALE, SCREEN_MARGIN } from './tokens';
+import { SCREEN_MARGIN } from './tokens';
 
 /** Leaves room above the keyboard for the counter and the error below the focused field. */
 const KEYBOARD_CLEARANCE = 56;
@@ -15,12 +15,7 @@ export function ScreenScrollView({ title, gap = 16, children }: ScreenScrollView
   return (
     <ScrollView contentContainerStyle={[styles.content, { gap }]}>
       {title !== undefined && (
-        <Text
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.title}
-        >
+        <Text role="heading" variant="title" isCompact style={styles.title}>
           {title}
         </Text>
       )}

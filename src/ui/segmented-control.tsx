@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from './tokens';
+import { MIN_TOUCH_SIZE } from './tokens';
 import { Touchable } from './touchable';
 
 export type SegmentOption<Value> = { value: Value; label: string };
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 isCentered
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                isCompact
               >
                 {option.label}
               </Text>

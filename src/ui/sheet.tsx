@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from './screen-header';
@@ -12,6 +12,9 @@ type SheetProps = { title: string; action?: ReactNode; onClose: () => void; chil
 export function Sheet({ title, action, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent

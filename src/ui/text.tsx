@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme';
-import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS, type ColorName } from './tokens';
+import {
+  COMPACT_FONT_SCALE,
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type ColorName,
+} from './tokens';
 
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -12,6 +18,8 @@ export type TextProps = NativeTextProps & {
   /** Gives all digits one width, for numbers in columns. */
   isTabular?: boolean;
   isCentered?: boolean;
+  /** Limits the system text size to COMPACT_FONT_SCALE, where the container cannot grow. */
+  isCompact?: boolean;
 };
 
 export function Text({
@@ -20,13 +28,14 @@ export function Text({
   color = 'textPrimary',
   isTabular,
   isCentered,
+  isCompact,
   style,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -14,17 +14,17 @@ export function findLatestEntry(entries: readonly Entry[]): Entry | null {
   );
 }
 
-/** Returns the times that a new entry on `date` starts with. `dayEntries` overlap that date. */
+/** Returns the times that a new entry on `date` starts with. A future `date` counts as today. */
 export function getDefaultRange(
   date: LocalDate,
-  dayEntries: readonly Entry[],
+  todayEntries: readonly Entry[],
   nowMs: number,
 ): TimeRange {
   if (date < toLocalDate(nowMs)) {
     return { startMs: combineDateAndTime(date, '09:00'), endMs: combineDateAndTime(date, '09:30') };
   }
 
-  const latestEndMs = findLatestEntry(dayEntries)?.endMs ?? -Infinity;
+  const latestEndMs = findLatestEntry(todayEntries)?.endMs ?? -Infinity;
   const currentMinuteMs = floorToMinutes(nowMs);
   const roundedEndMs = floorToMinutes(nowMs, END_ROUNDING_MIN);
   const endMs = latestEndMs >= roundedEndMs ? currentMinuteMs : roundedEndMs;

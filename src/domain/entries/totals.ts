@@ -47,3 +47,15 @@ function rankCategories(minutesByCategoryId: Map<string, number>): CategoryTotal
   const percentages = calculatePercentages(rows.map((row) => row.durationMin));
   return rows.map((row, rowIndex) => ({ ...row, percent: percentages[rowIndex] ?? 0 }));
 }
+
+export type ShareRange = { categoryId: string; startRatio: number; endRatio: number };
+
+/** Lays the category shares end to end from 0 to 1, as around a ring. */
+export function listShareRanges(totals: Totals): ShareRange[] {
+  let cumulativeMin = 0;
+  return totals.categoryTotals.map(({ categoryId, durationMin }) => {
+    const startRatio = cumulativeMin / totals.durationMin;
+    cumulativeMin += durationMin;
+    return { categoryId, startRatio, endRatio: cumulativeMin / totals.durationMin };
+  });
+}

@@ -1,4 +1,5 @@
 import { padNumber } from './pad-number';
+import { MINUTE_MS, type TimeRange } from './time-range';
 
 /** A time of day, `HH:mm`, on the 24-hour clock. */
 export type ClockTime = string;
@@ -23,4 +24,22 @@ export function fromMinuteOfDay(minuteOfDay: number): ClockTime {
 export function toClockTime(timeMs: number): ClockTime {
   const time = new Date(timeMs);
   return `${padNumber(time.getHours())}:${padNumber(time.getMinutes())}`;
+}
+
+/**
+ * Calls `visitHour` for each part of `range` that lies within one local clock hour.
+ * `range` must start and end on whole minutes.
+ */
+export function forEachClockHour(
+  range: TimeRange,
+  visitHour: (hour: number, part: TimeRange) => void,
+): void {
+  let startMs = range.startMs;
+  while (startMs < range.endMs) {
+    // Adding elapsed minutes always advances. Setting the hour does not, in a repeated hour.
+    const start = new Date(startMs);
+    const endMs = Math.min(range.endMs, startMs + (60 - start.getMinutes()) * MINUTE_MS);
+    visitHour(start.getHours(), { startMs, endMs });
+    startMs = endMs;
+  }
 }

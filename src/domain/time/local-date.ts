@@ -35,6 +35,10 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return fromDateParts({ year, monthIndex, day: day + dayCount });
 }
 
+export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first < second ? first : second;
+}
+
 /** Returns `to` minus `from` in calendar days. */
 export function getDayOffset(from: LocalDate, to: LocalDate): number {
   // Date.parse reads a date-only string as UTC, where every day has 24 hours.

@@ -10,6 +10,10 @@ export function getDurationMin(range: TimeRange): number {
   return Math.round((range.endMs - range.startMs) / MINUTE_MS);
 }
 
+export function isSameRange(first: TimeRange, second: TimeRange): boolean {
+  return first.startMs === second.startMs && first.endMs === second.endMs;
+}
+
 export function containsTime(range: TimeRange, timeMs: number): boolean {
   return range.startMs <= timeMs && timeMs < range.endMs;
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useUnsavedFormsStore } from './unsaved-forms';
 
@@ -12,14 +12,16 @@ const DISCARD_PROMPT = {
 
 /**
  * Asks before any navigation closes a form with unsaved changes.
- * Returns `releaseGuard`: call it after a save or a deletion, before navigating.
+ * Returns `closeForm`, for use after a save or a deletion: it lifts the guard and runs `navigate`,
+ * only once even after a double tap.
  */
 export function useDiscardGuard(
   isDirty: boolean,
   confirmAction: (request: typeof DISCARD_PROMPT) => Promise<boolean>,
-): () => void {
+): (navigate: () => void) => void {
   const unsavedForms = useUnsavedFormsStore();
   const [isReleased, setIsReleased] = useState(false);
+  const hasClosedRef = useRef(false);
   const isGuarded = isDirty && !isReleased;
 
   useEffect(() => {
@@ -34,8 +36,11 @@ export function useDiscardGuard(
     repeat();
   });
 
-  return function releaseGuard() {
+  return function closeForm(navigate) {
+    if (hasClosedRef.current) return;
+    hasClosedRef.current = true;
     setIsReleased(true);
     disablePrevention();
+    navigate();
   };
 }

@@ -10,13 +10,7 @@ import { useStore } from 'zustand';
 
 import { Text } from '../text';
 import { createThemedStyles } from '../theme';
-import {
-  ANIMATION_DURATION_MS,
-  COMPACT_FONT_SCALE,
-  FLOATING_SHADOW,
-  RADII,
-  SCREEN_MARGIN,
-} from '../tokens';
+import { ANIMATION_DURATION_MS, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '../tokens';
 import { Touchable } from '../touchable';
 import { TOAST_DURATION_MS, useToast } from './toast-controller';
 
@@ -37,7 +31,7 @@ export function ToastHost(): ReactNode {
         weight="regular"
         color="textInverse"
         numberOfLines={onUndo ? 2 : undefined}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        isCompact
         style={styles.message}
       >
         {toast.message}
@@ -51,7 +45,7 @@ export function ToastHost(): ReactNode {
             }}
             style={styles.undoButton}
           >
-            <Text variant="label" color="textInverse" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <Text variant="label" color="textInverse" isCompact>
               Undo
             </Text>
           </Touchable>
