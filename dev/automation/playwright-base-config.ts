@@ -4,6 +4,10 @@ import which from 'which';
 
 const BUILT_PREVIEW_URL = 'http://127.0.0.1:8090';
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const TIME_ZONE = 'Europe/Berlin';
+
+// Fixtures are generated in Node, so Node and the browser must use the same zone.
+process.env.TZ = TIME_ZONE;
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 
@@ -29,7 +33,7 @@ export const baseConfig: PlaywrightTestConfig = {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
+    timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },
   },

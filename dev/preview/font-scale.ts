@@ -1,6 +1,6 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, type TextProps } from 'react-native';
 
-type Fiber = { return: Fiber | null; memoizedProps: { maxFontSizeMultiplier?: number } | null };
+type Fiber = { return: Fiber | null; memoizedProps: TextProps | null };
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
 
@@ -32,6 +32,7 @@ function scaleText(element: HTMLElement, multiplier: number): void {
 function getMaxMultiplier(element: HTMLElement): number {
   const fiberProperty = Object.entries(element).find(([name]) => name.startsWith('__reactFiber'));
   for (let fiber: Fiber | null = fiberProperty?.[1]; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
     const multiplier = fiber.memoizedProps?.maxFontSizeMultiplier;
     if (multiplier) return multiplier;
   }

@@ -6,10 +6,12 @@ import { DialogHost } from '@dev/fakes/fake-dialogs';
 
 import { emulateFontScale } from './font-scale';
 import { createPreviewServices } from './preview-services';
+import { emulateTouchArbitration } from './touch-arbitration';
 
 const searchParams = new URLSearchParams(window.location.search);
 const services = createPreviewServices(searchParams.get('scenario'));
 window.previewServices = services;
+emulateTouchArbitration();
 if (searchParams.has('fontScale')) emulateFontScale(Number(searchParams.get('fontScale')));
 // The preview benchmark times the launch from here, which excludes generating the scenario.
 performance.mark('app-start');

@@ -10,7 +10,6 @@ import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
-import { COMPACT_FONT_SCALE } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 export const TABS = [
@@ -43,11 +42,10 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
               <Icon icon={icon} size={22} color={color} strokeWidth={isSelected ? 2.1 : 1.75} />
             </View>
             <Text
-              variant="caption"
+              variant="micro"
               weight={isSelected ? 'semibold' : 'medium'}
               color={color}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              style={styles.label}
+              isCompact
             >
               {label}
             </Text>
@@ -66,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.separator,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6 },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 6 },
   indicator: {
     paddingHorizontal: 17,
     paddingVertical: 4,
@@ -74,5 +72,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedIndicator: { backgroundColor: colors.fill },
-  label: { fontSize: 11 },
 }));

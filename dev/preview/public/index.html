@@ -30,6 +30,7 @@
       /* The remaining rules make browser controls look like their native counterparts. */
       * {
         scrollbar-width: none;
+        overscroll-behavior-x: none;
       }
       svg {
         flex-shrink: 0;

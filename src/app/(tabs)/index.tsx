@@ -1,1 +1,1 @@
-export { TimelineScreen as default } from '@/features/timeline/timeline-screen';
+export { TimelineTab as default } from '@/shell/timeline-tab';

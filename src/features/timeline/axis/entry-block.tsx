@@ -1,0 +1,113 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { describeEntry } from '@/domain/formatting/describe-entry';
+import { MINUTE_MS } from '@/domain/time/time-range';
+import { useCategoryLookup, useFormatter } from '@/store/store-hooks';
+import { useTheme } from '@/ui/theme';
+import { ANIMATION_DURATION_MS, RADII } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import type { Block } from '../model/day-layout';
+import { SNAP_MIN } from '../model/drag';
+import { getSpanStyle, toPercent } from './axis-metrics';
+import { BlockContent } from './block-content';
+import type { EntryCommands } from './use-entry-commands';
+
+const ENTERING_ANIMATION = FadeIn.duration(ANIMATION_DURATION_MS);
+const EXITING_ANIMATION = FadeOut.duration(ANIMATION_DURATION_MS);
+const STEP_MS = SNAP_MIN * MINUTE_MS;
+
+/** The screen reader's equivalents of dragging and resizing. */
+const ADJUSTMENTS = [
+  {
+    name: 'moveEarlier',
+    label: 'Move 5 minutes earlier',
+    startDeltaMs: -STEP_MS,
+    endDeltaMs: -STEP_MS,
+  },
+  { name: 'moveLater', label: 'Move 5 minutes later', startDeltaMs: STEP_MS, endDeltaMs: STEP_MS },
+  { name: 'endEarlier', label: 'End 5 minutes earlier', startDeltaMs: 0, endDeltaMs: -STEP_MS },
+  { name: 'endLater', label: 'End 5 minutes later', startDeltaMs: 0, endDeltaMs: STEP_MS },
+];
+const ACCESSIBILITY_ACTIONS = ADJUSTMENTS.map(({ name, label }) => ({ name, label }));
+
+type EntryBlockProps = {
+  block: Block;
+  dayLengthMin: number;
+  hourHeight: number;
+  width: number;
+  isLifted: boolean;
+  commands: EntryCommands;
+};
+
+export const EntryBlock = memo(function EntryBlock({
+  block,
+  dayLengthMin,
+  hourHeight,
+  width,
+  isLifted,
+  commands,
+}: EntryBlockProps): ReactNode {
+  const { entry, columnIndex, columnCount, isContinued } = block;
+  const { getTint } = useTheme();
+  const formatter = useFormatter();
+  const category = useCategoryLookup()(entry.categoryId);
+  const height = ((block.endMin - block.startMin) / 60) * hourHeight;
+
+  function adjustTimes({ nativeEvent }: AccessibilityActionEvent): void {
+    const adjustment = ADJUSTMENTS.find(({ name }) => name === nativeEvent.actionName);
+    if (!adjustment) return;
+    commands.changeTimes(entry.id, {
+      startMs: entry.startMs + adjustment.startDeltaMs,
+      endMs: entry.endMs + adjustment.endDeltaMs,
+    });
+  }
+
+  return (
+    <Animated.View
+      entering={ENTERING_ANIMATION}
+      exiting={EXITING_ANIMATION}
+      style={[
+        getSpanStyle(block, dayLengthMin),
+        { left: toPercent(columnIndex, columnCount), width: toPercent(1, columnCount) },
+      ]}
+    >
+      <Touchable
+        aria-label={describeEntry(entry, category, formatter) + (isContinued ? ', continued' : '')}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={adjustTimes}
+        onPress={() => commands.openEntry(entry.id)}
+        style={[
+          styles.block,
+          {
+            backgroundColor: getTint(category.color),
+            borderRadius: Math.min(RADII.block, height / 3),
+          },
+          columnIndex > 0 && styles.laterColumn,
+          isContinued && styles.openTop,
+          block.continuesNextDay && styles.openBottom,
+          isLifted && styles.lifted,
+        ]}
+      >
+        <BlockContent
+          entry={entry}
+          category={category}
+          formatter={formatter}
+          isContinued={isContinued}
+          width={width}
+          height={height}
+        />
+      </Touchable>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: { flex: 1, marginVertical: 1, overflow: 'hidden' },
+  laterColumn: { marginLeft: 3 },
+  openTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  lifted: { opacity: 0.35 },
+});
