@@ -1,11 +1,10 @@
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '@/domain/categories/category';
 import { Icon } from '@/ui/icon';
 
-import { CATEGORY_ICONS } from './category-icons';
+import { getCategoryIcon } from './category-icons';
 
 type CategoryBadgeProps = { category: Pick<Category, 'icon' | 'color'>; size?: number };
 
@@ -13,11 +12,7 @@ export function CategoryBadge({ category, size = 28 }: CategoryBadgeProps): Reac
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   return (
     <View style={[styles.badge, shape, { backgroundColor: category.color }]}>
-      <Icon
-        icon={CATEGORY_ICONS[category.icon] ?? Tag}
-        size={Math.round(size * 0.57)}
-        color="onColor"
-      />
+      <Icon icon={getCategoryIcon(category.icon)} size={Math.round(size * 0.57)} color="onColor" />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Category } from '@/domain/categories/category';
 
@@ -11,7 +11,7 @@ type CategoryFilterChipsProps = {
 };
 
 /** One chip for each category, for a `ChipRow`. Any number can be selected. */
-export function CategoryFilterChips({
+export const CategoryFilterChips = memo(function CategoryFilterChips({
   categories,
   selectedIds,
   onChange,
@@ -29,4 +29,4 @@ export function CategoryFilterChips({
       />
     );
   });
-}
+});

@@ -33,6 +33,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Presentation from 'lucide-react-native/icons/presentation';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Tag from 'lucide-react-native/icons/tag';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -42,8 +43,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 
 import type { CategoryIconName } from '@/domain/categories/category-appearance';
 
-/** Indexed by `string`, because a stored category can name an icon that this version lacks. */
-export const CATEGORY_ICONS: Record<string, LucideIcon> = {
+const CATEGORY_ICONS: Record<string, LucideIcon> = {
   briefcase: Briefcase,
   'book-open': BookOpen,
   moon: Moon,
@@ -85,3 +85,8 @@ export const CATEGORY_ICONS: Record<string, LucideIcon> = {
   stethoscope: Stethoscope,
   'message-circle': MessageCircle,
 } satisfies Record<CategoryIconName, LucideIcon>;
+
+/** A stored category can name an icon that this version lacks. It gets a neutral one. */
+export function getCategoryIcon(iconName: string): LucideIcon {
+  return (Object.hasOwn(CATEGORY_ICONS, iconName) && CATEGORY_ICONS[iconName]) || Tag;
+}

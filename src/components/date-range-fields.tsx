@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Formatter } from '@/domain/formatting/formatter';
 import type { DateRange } from '@/domain/time/date-range';
@@ -34,17 +35,23 @@ export function DateRangeFields({
   }
 
   return (
-    <PickerFieldRow>
-      {FIELDS.map(({ name, label }) => (
-        <PickerField
-          key={name}
-          picker={picker}
-          label={label}
-          text={formatter.formatDate(range[name], { month: 'short', year: true })}
-          request={{ mode: 'date', value: getEarlierDate(range[name], maximumDate), maximumDate }}
-          onChange={(date) => changeField(name, date)}
-        />
-      ))}
-    </PickerFieldRow>
+    <View style={styles.fields}>
+      <PickerFieldRow>
+        {FIELDS.map(({ name, label }) => (
+          <PickerField
+            key={name}
+            picker={picker}
+            label={label}
+            text={formatter.formatDate(range[name], { month: 'short', year: true })}
+            request={{ mode: 'date', value: getEarlierDate(range[name], maximumDate), maximumDate }}
+            onChange={(date) => changeField(name, date)}
+          />
+        ))}
+      </PickerFieldRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { padding: 10 },
+});

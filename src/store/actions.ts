@@ -11,6 +11,8 @@ import type { Repository } from './repository';
 export type ImportedData = {
   entries?: readonly Entry[];
   categories?: readonly Category[];
+  /** Stored categories that have no entries and that `categories` supersede. */
+  removedCategoryIds?: readonly string[];
   preferences?: Partial<Preferences>;
   reminders?: Partial<ReminderSettings>;
   /** Quarantined, unless storage already holds the same value. */
@@ -110,7 +112,11 @@ function commitImport(repository: Repository, data: ImportedData): void {
   const storedValues = new Set(repository.listInvalidValues().map(serializeValue));
   repository.commitMutations(
     [
-      { type: 'putCategories', categories: data.categories ?? [] },
+      {
+        type: 'putCategories',
+        categories: data.categories ?? [],
+        removedIds: data.removedCategoryIds,
+      },
       { type: 'putEntries', entries: data.entries ?? [] },
       { type: 'updatePreferences', changes: data.preferences ?? {} },
       { type: 'updateReminders', changes: data.reminders ?? {} },

@@ -7,12 +7,15 @@ import type { InvalidValue } from './json-storage';
 import { migrateStorage, readSchemaVersion, SCHEMA_VERSION } from './migrations';
 import { createReplicatedStorage, type StorageChanges } from './replicated-storage';
 import { createRepository, toStoredPreferences, type AppData } from './repository';
+import { takeSnapshot, type Snapshot } from './snapshot';
 import { PREFERENCES_KEY } from './storage-keys';
 
 export type AppStore = Omit<StoreApi<AppData>, 'setState'> &
   StoreActions & {
     /** Removes everything except week start and clock. Returns false if a write fails. */
     deleteAllData: () => boolean;
+    /** Reads every month, yielding between months. */
+    loadSnapshot: () => Promise<Snapshot>;
     /** Returns the stored data that failed validation. Reads every month. */
     listInvalidValues: () => InvalidValue[];
     /** Restores the second copy after a crash. It can copy all data, so call it after launch. */
@@ -76,6 +79,11 @@ export function createAppStore(
     ...createActions(() => repository, runWrite),
     deleteAllData: () => runWrite(eraseStorage),
     listInvalidValues: () => repository.listInvalidValues(),
+    loadSnapshot: async () => {
+      await repository.getData().entries.scanMonths(() => undefined);
+      // Taken in one step after the scan has filled the cache, so no commit can fall in between.
+      return takeSnapshot(repository.getData());
+    },
     repairStorage,
   };
 }

@@ -1,7 +1,7 @@
 import type { Entry } from '@/domain/entries/entry';
 import { MAX_DURATION_MIN } from '@/domain/entries/entry-rules';
 import { containsTime, MINUTE_MS, type TimeRange } from '@/domain/time/time-range';
-import { yieldToEventLoop } from '@/domain/yield-to-event-loop';
+import { yieldToEventLoop } from '@/domain/process-in-slices';
 
 import { toUtcMonth, type UtcMonth } from './storage-keys';
 

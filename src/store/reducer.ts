@@ -23,7 +23,7 @@ export type WorkingSet = Settings & { entriesByMonth: EntriesByMonth };
 export type Mutation =
   | { type: 'putEntries'; entries: readonly Entry[] }
   | { type: 'removeEntry'; entryId: string }
-  | { type: 'putCategories'; categories: readonly Category[] }
+  | { type: 'putCategories'; categories: readonly Category[]; removedIds?: readonly string[] }
   | { type: 'removeCategory'; categoryId: string; targetId: string; updatedAt: string }
   | { type: 'updatePreferences'; changes: Partial<Preferences> }
   | { type: 'updateReminders'; changes: Partial<ReminderSettings> };
@@ -40,7 +40,9 @@ export function applyMutation(data: WorkingSet, mutation: Mutation): WorkingSet 
         Object.assign(draft.entriesByMonth, removeEntries(data.entriesByMonth, [mutation.entryId]));
         break;
       case 'putCategories':
-        draft.categories = putCategories(data.categories, mutation.categories);
+        draft.categories = putCategories(data.categories, mutation.categories).filter(
+          ({ id }) => !mutation.removedIds?.includes(id),
+        );
         break;
       case 'removeCategory':
         Object.assign(draft.entriesByMonth, moveEntries(data.entriesByMonth, mutation));

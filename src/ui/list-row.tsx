@@ -53,10 +53,18 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const fullLabel = value ? `${label}, ${value}` : label;
+  if (!onPress) {
+    const groupProps = value !== undefined && { accessible: true, 'aria-label': fullLabel };
+    return (
+      <View {...groupProps} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Touchable
-      aria-label={value ? `${label}, ${value}` : label}
+      aria-label={fullLabel}
       accessibilityHint={description}
       onPress={onPress}
       style={styles.row}

@@ -15,6 +15,7 @@ const CLOSE_BUTTONS = {
 
 type ScreenHeaderProps = {
   title: string;
+  subtitle?: string;
   closeButton?: keyof typeof CLOSE_BUTTONS;
   onClose: () => void;
   action?: ReactNode;
@@ -22,6 +23,7 @@ type ScreenHeaderProps = {
 
 export function ScreenHeader({
   title,
+  subtitle,
   closeButton = 'close',
   onClose,
   action,
@@ -37,9 +39,16 @@ export function ScreenHeader({
           style={styles.closeButton}
         />
       </View>
-      <Text role="heading" variant="heading" numberOfLines={1} isCompact style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text role="heading" variant="heading" numberOfLines={1} isCentered isCompact>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textSecondary" isCentered isCompact>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View style={[styles.side, Boolean(action) && styles.action]}>{action}</View>
     </View>
   );

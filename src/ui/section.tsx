@@ -8,15 +8,7 @@ type SectionProps = { title: string; footer?: string; children: ReactNode };
 export function Section({ title, footer, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
-      <Text
-        role="heading"
-        variant="footnote"
-        weight="semibold"
-        color="textSecondary"
-        style={styles.text}
-      >
-        {title}
-      </Text>
+      <SectionTitle title={title} />
       {children}
       {footer !== undefined && (
         <Text variant="footnote" color="textSecondary" style={styles.text}>
@@ -24,6 +16,20 @@ export function Section({ title, footer, children }: SectionProps): ReactNode {
         </Text>
       )}
     </View>
+  );
+}
+
+export function SectionTitle({ title }: { title: string }): ReactNode {
+  return (
+    <Text
+      role="heading"
+      variant="footnote"
+      weight="semibold"
+      color="textSecondary"
+      style={styles.text}
+    >
+      {title}
+    </Text>
   );
 }
 

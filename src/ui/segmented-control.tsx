@@ -6,9 +6,9 @@ import { createThemedStyles } from './theme';
 import { MIN_TOUCH_SIZE } from './tokens';
 import { Touchable } from './touchable';
 
-export type SegmentOption<Value> = { value: Value; label: string };
+type SegmentOption<Value> = { value: Value; label: string };
 
-type SegmentedControlProps<Value> = Pick<ViewProps, 'style'> & {
+export type SegmentedControlProps<Value> = Pick<ViewProps, 'style'> & {
   'aria-label': string;
   options: readonly SegmentOption<Value>[];
   /** Null selects no segment. */

@@ -77,7 +77,7 @@ export const TEXT_VARIANTS = {
   },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 20, letterSpacing: -0.15 },
-  control: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 19, letterSpacing: -0.1 },
+  control: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 20, letterSpacing: -0.1 },
   footnote: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
   micro: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 14, letterSpacing: 0 },

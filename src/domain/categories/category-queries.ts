@@ -38,7 +38,3 @@ export function getDefaultCategoryId(
   const category = activeCategories.find(({ id }) => id === preferredId) ?? activeCategories[0];
   return category?.id ?? FALLBACK_CATEGORY_ID;
 }
-
-export function getNextSortOrder(categories: readonly Category[]): number {
-  return Math.max(-1, ...categories.map((category) => category.sortOrder)) + 1;
-}

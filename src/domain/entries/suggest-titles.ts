@@ -6,9 +6,10 @@ export type TitleSuggestion = { title: string; categoryId: string };
 
 export const SUGGESTION_HISTORY_MS = 90 * DAY_MS;
 
-const AGE_OFFSET_DAYS = 0.25;
-const SAME_TIME_OF_DAY_WEIGHT = 3;
-const SAME_PREDECESSOR_WEIGHT = 6;
+const AGE_OFFSET_DAYS = 0.1;
+const SAME_TIME_OF_DAY_TOLERANCE_MS = 2 * HOUR_MS;
+const SAME_TIME_OF_DAY_WEIGHT = 5;
+const SAME_PREDECESSOR_WEIGHT = 10;
 
 /**
  * Ranks the titles in `entries`, which are sorted by start, for a new entry at `startMs`.
@@ -37,5 +38,5 @@ export function suggestTitles(entries: readonly Entry[], startMs: number): Title
 
 function isNearWholeDays(ageMs: number): boolean {
   const dayCount = Math.round(ageMs / DAY_MS);
-  return dayCount > 0 && Math.abs(ageMs - dayCount * DAY_MS) <= HOUR_MS;
+  return dayCount > 0 && Math.abs(ageMs - dayCount * DAY_MS) <= SAME_TIME_OF_DAY_TOLERANCE_MS;
 }

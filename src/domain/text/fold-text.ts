@@ -5,5 +5,6 @@ const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
-  return lowerCaseText.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '');
+  // The lower case of Σ depends on its position in the word.
+  return lowerCaseText.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '').replaceAll('ς', 'σ');
 }

@@ -1,6 +1,6 @@
 import { toMinuteOfDay, type ClockTime } from './clock-time';
 import { padNumber } from './pad-number';
-import { DAY_MS, type TimeRange } from './time-range';
+import { DAY_MS, MINUTE_MS, type TimeRange } from './time-range';
 
 /** A calendar date, `YYYY-MM-DD`, in the device's time zone. Dates compare as strings. */
 export type LocalDate = string;
@@ -28,6 +28,11 @@ export function isLocalDate(text: string): boolean {
 export function toLocalDate(timeMs: number): LocalDate {
   const time = new Date(timeMs);
   return `${time.getFullYear()}-${padNumber(time.getMonth() + 1)}-${padNumber(time.getDate())}`;
+}
+
+/** Returns a number that is equal for two instants with the same local date and clock time. */
+export function toWallClockMs(timeMs: number): number {
+  return timeMs - new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

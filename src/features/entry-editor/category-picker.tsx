@@ -38,7 +38,6 @@ export const CategoryPicker = memo(function CategoryPicker({
 
   function selectCategory(category: Category): void {
     haptics.playFeedback('selection');
-    setIsSheetOpen(false);
     onSelect(category.id);
   }
 
@@ -70,7 +69,6 @@ export const CategoryPicker = memo(function CategoryPicker({
       />
       {isSheetOpen && (
         <CategorySheet
-          title="Category"
           categories={categories}
           onSelect={selectCategory}
           onClose={() => setIsSheetOpen(false)}

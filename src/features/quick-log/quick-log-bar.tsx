@@ -3,14 +3,12 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { SuggestionChips } from '@/components/suggestion-chips';
 import { getDefaultRange } from '@/domain/entries/default-range';
-import { createEntry } from '@/domain/entries/entry';
-import type { TitleSuggestion } from '@/domain/entries/suggest-titles';
 import { getDayRange, toLocalDate } from '@/domain/time/local-date';
 import { getDurationMin, type TimeRange } from '@/domain/time/time-range';
-import { useServices } from '@/services/services';
 import { useNowMs } from '@/services/use-clock';
 import type { EntryReader } from '@/store/entry-reader';
-import { useAppStore, useCategoryLookup, useEntryReader, useFormatter } from '@/store/store-hooks';
+import { useCategoryLookup, useEntryReader, useFormatter } from '@/store/store-hooks';
+import { useInstantLog } from '@/store/use-instant-log';
 import { useTitleSuggestions } from '@/store/use-title-suggestions';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
@@ -47,20 +45,10 @@ export function QuickLogBar(): ReactNode {
 
 function SuggestionBar({ range }: { range: TimeRange }): ReactNode {
   const styles = useStyles();
-  const store = useAppStore();
-  const { device, haptics } = useServices();
-  const { showToast } = useToast();
+  const logEntry = useInstantLog(useToast().showToast);
   const formatter = useFormatter();
   const getCategory = useCategoryLookup();
   const suggestions = useTitleSuggestions(range.startMs);
-
-  function logSuggestion(suggestion: TitleSuggestion): void {
-    const values = { ...suggestion, ...range, notes: '', highImpact: false };
-    const entry = createEntry(device.generateUuid(), values, Date.now());
-    if (!store.addEntry(entry)) return;
-    haptics.playFeedback('success');
-    showToast({ message: `Logged “${entry.title}”`, onUndo: () => store.deleteEntry(entry.id) });
-  }
 
   if (suggestions.length === 0) return null;
   return (
@@ -73,7 +61,9 @@ function SuggestionBar({ range }: { range: TimeRange }): ReactNode {
         getCategory={getCategory}
         actionLabel="Log"
         inset={BAR_PADDING}
-        onSelect={logSuggestion}
+        onSelect={(suggestion) =>
+          logEntry({ ...suggestion, ...range, notes: '', highImpact: false })
+        }
       />
     </Animated.View>
   );

@@ -49,7 +49,13 @@ export function TimelineHeader({ date, today, onSelectDate }: TimelineHeaderProp
           {getWeekdayName(getWeekdayIndex(date), nameWidth)}
         </Text>
         <View style={styles.dateRow}>
-          <Text variant="label" weight="regular" color="textSecondary" isCompact numberOfLines={1}>
+          <Text
+            variant={nameWidth === 'long' ? 'label' : 'footnote'}
+            weight="regular"
+            color="textSecondary"
+            isCompact
+            numberOfLines={1}
+          >
             {formatDate(date, { month: nameWidth, year: true })}
           </Text>
           <Icon icon={ChevronDown} size={16} color="textSecondary" />

@@ -1,7 +1,7 @@
 import type { Category } from '@/domain/categories/category';
 import type { Entry } from '@/domain/entries/entry';
 
-const MAX_VISIBLE_COUNT = 8;
+const MAX_VISIBLE_COUNT = 7;
 
 /**
  * Chooses the categories that get a chip: the selected one, then the most recently used in

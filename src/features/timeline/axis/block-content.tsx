@@ -12,7 +12,7 @@ import { TEXT_VARIANTS } from '@/ui/tokens';
 import { useCompactFontScale } from '@/ui/use-compact-font-scale';
 
 /** The sizes from which each layout fits, in points at the default text size. */
-const MIN_HEIGHTS = { regularLine: 26, twoLines: 46, stacked: 64, secondTitleLine: 104 };
+const MIN_HEIGHTS = { regularLine: 24, twoLines: 46, stacked: 64, secondTitleLine: 104 };
 const MIN_WIDTHS = { badgeBesideText: 120, timeRange: 230 };
 const NOTES_MARGIN = 6;
 

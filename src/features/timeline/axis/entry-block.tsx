@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, type AccessibilityActionEvent, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { describeEntry } from '@/domain/formatting/describe-entry';
@@ -81,13 +81,9 @@ export const EntryBlock = memo(function EntryBlock({
         onPress={() => commands.openEntry(entry.id)}
         style={[
           styles.block,
-          {
-            backgroundColor: getTint(category.color),
-            borderRadius: Math.min(RADII.block, height / 3),
-          },
+          { backgroundColor: getTint(category.color) },
+          getCornerStyle(block, height),
           columnIndex > 0 && styles.laterColumn,
-          isContinued && styles.openTop,
-          block.continuesNextDay && styles.openBottom,
           isLifted && styles.lifted,
         ]}
       >
@@ -104,10 +100,21 @@ export const EntryBlock = memo(function EntryBlock({
   );
 });
 
+/** An edge that midnight clips is square. */
+function getCornerStyle({ isContinued, continuesNextDay }: Block, height: number): ViewStyle {
+  const radius = Math.min(RADII.block, height / 3);
+  const topRadius = isContinued ? 0 : radius;
+  const bottomRadius = continuesNextDay ? 0 : radius;
+  return {
+    borderTopLeftRadius: topRadius,
+    borderTopRightRadius: topRadius,
+    borderBottomLeftRadius: bottomRadius,
+    borderBottomRightRadius: bottomRadius,
+  };
+}
+
 const styles = StyleSheet.create({
   block: { flex: 1, marginVertical: 1, overflow: 'hidden' },
   laterColumn: { marginLeft: 3 },
-  openTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   lifted: { opacity: 0.35 },
 });

@@ -1,4 +1,0 @@
-/** Lets input and rendering run between two slices of a long computation. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
