@@ -9,6 +9,7 @@ import { createFakeDialogs, type FakeDialogs } from './fake-dialogs';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './fake-document-picker';
 import { createFakeFileServices, type FakeFileServices } from './fake-file-services';
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
+import { createFakeNotifications, type FakeNotifications } from './fake-notifications';
 import { createMemoryReplicas, type MemoryReplicas } from './memory-storage';
 
 export type FakeServices = FakeFileServices & {
@@ -18,6 +19,7 @@ export type FakeServices = FakeFileServices & {
   dialogs: FakeDialogs;
   documentPicker: FakeDocumentPicker;
   haptics: FakeHaptics;
+  notifications: FakeNotifications;
   replicas: MemoryReplicas;
 };
 
@@ -30,6 +32,7 @@ export function createFakeServices(): FakeServices {
     dialogs: createFakeDialogs(),
     documentPicker: createFakeDocumentPicker(),
     haptics: createFakeHaptics(),
+    notifications: createFakeNotifications(),
     replicas: createMemoryReplicas(),
   };
 }

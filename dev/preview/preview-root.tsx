@@ -6,6 +6,7 @@ import { DialogHost } from '@dev/fakes/fake-dialogs';
 
 import { emulateFontScale } from './font-scale';
 import { createPreviewServices } from './preview-services';
+import { ReminderControls } from './reminder-controls';
 import { emulateTouchArbitration } from './touch-arbitration';
 
 const searchParams = new URLSearchParams(window.location.search);
@@ -21,6 +22,7 @@ export function PreviewRoot(): ReactNode {
     <ThemeContext value={useSystemTheme()}>
       <AppRoot services={services} />
       <DialogHost dialogs={services.dialogs} />
+      <ReminderControls notifications={services.notifications} />
     </ThemeContext>
   );
 }

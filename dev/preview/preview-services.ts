@@ -8,7 +8,7 @@ import { createBrowserFileServices } from './browser-file-services';
 import { createBrowserReplicas } from './browser-storage';
 import { browserDateTimePicker } from './picker/browser-date-time-picker';
 
-export type PreviewServices = Services & Pick<FakeServices, 'dialogs'>;
+export type PreviewServices = Services & Pick<FakeServices, 'dialogs' | 'notifications'>;
 
 declare global {
   interface Window {
@@ -19,8 +19,11 @@ declare global {
 
 /** With a `scenarioName`, the data is generated and stays in memory. */
 export function createPreviewServices(scenarioName: string | null): PreviewServices {
+  const fakeServices = createFakeServices();
+  // The stand-in forgets a grant on reload, which would turn stored reminders off.
+  fakeServices.notifications.permission = 'granted';
   return {
-    ...createFakeServices(),
+    ...fakeServices,
     ...createBrowserFileServices(),
     dateTimePicker: browserDateTimePicker,
     documentPicker: browserDocumentPicker,

@@ -7,6 +7,7 @@ import { nativeDialogs } from './native-dialogs';
 import { nativeDocumentPicker } from './native-document-picker';
 import { nativeFiles } from './native-files';
 import { nativeHaptics } from './native-haptics';
+import { createNativeNotifications } from './native-notifications';
 import { nativePdfRenderer } from './native-pdf-renderer';
 import { nativeShareSheet } from './native-share-sheet';
 import { createStoredDiagnosticLog } from './stored-diagnostic-log';
@@ -20,6 +21,7 @@ export function createNativeServices(): Services {
     documentPicker: nativeDocumentPicker,
     files: nativeFiles,
     haptics: nativeHaptics,
+    notifications: createNativeNotifications(),
     pdfRenderer: nativePdfRenderer,
     replicas: { primary: createMmkvStorage('primary'), secondary: createMmkvStorage('secondary') },
     shareSheet: nativeShareSheet,

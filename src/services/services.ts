@@ -8,6 +8,7 @@ import type { DocumentPicker } from './document-picker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { StorageReplicas } from './key-value-storage';
+import type { Notifications } from './notifications';
 import type { PdfRenderer } from './pdf-renderer';
 import type { ShareSheet } from './share-sheet';
 
@@ -20,6 +21,7 @@ export type Services = {
   documentPicker: DocumentPicker;
   files: Files;
   haptics: Haptics;
+  notifications: Notifications;
   pdfRenderer: PdfRenderer;
   replicas: StorageReplicas;
   shareSheet: ShareSheet;

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ReminderProvider } from '@/features/reminders/reminder-provider';
 import { useServices } from '@/services/services';
 import { createAppStore } from '@/store/app-store';
 import { AppStoreContext } from '@/store/store-hooks';
@@ -31,7 +32,9 @@ export function RootLayout(): ReactNode {
           <AppStoreContext value={store}>
             <ToastContext value={toastController}>
               <UnsavedFormsContext value={unsavedForms}>
-                <RootStack />
+                <ReminderProvider>
+                  <RootStack />
+                </ReminderProvider>
                 <AppLifecycle />
               </UnsavedFormsContext>
             </ToastContext>

@@ -16,7 +16,6 @@
         height: 100%;
         max-width: 430px;
         margin: 0 auto;
-        overflow: hidden;
         transform: translateZ(0);
         -webkit-font-smoothing: antialiased;
         text-rendering: geometricPrecision;
@@ -25,6 +24,25 @@
         display: flex;
         height: 100%;
         overflow: hidden;
+      }
+
+      #reminder-controls {
+        position: fixed;
+        top: 16px;
+        left: calc(100% + 16px);
+        padding: 10px 14px;
+        border: 0;
+        border-radius: 12px;
+        background: light-dark(#fff, #2a2c32);
+        font:
+          13px Inter_600SemiBold,
+          sans-serif;
+        cursor: pointer;
+      }
+      @media (max-width: 660px) {
+        #reminder-controls {
+          display: none;
+        }
       }
 
       /* The remaining rules make browser controls look like their native counterparts. */
@@ -66,5 +84,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <button id="reminder-controls">Reminder controls</button>
   </body>
 </html>

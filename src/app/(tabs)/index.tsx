@@ -1,1 +1,1 @@
-export { TimelineTab as default } from '@/shell/timeline-tab';
+export { TimelineTab as default } from '@/shell/composed-screens';

@@ -1,0 +1,1 @@
+export { DeleteAllModal as default } from '@/shell/composed-screens';
