@@ -1,0 +1,1 @@
+export { FilteredEntriesScreen as default } from '@/features/insights/filtered-entries-screen';

@@ -1,0 +1,75 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryBadge } from '@/components/category-badge';
+import type { Totals } from '@/domain/entries/totals';
+import { formatDuration, formatPercent } from '@/domain/formatting/quantities';
+import { useCategoryLookup } from '@/store/store-hooks';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Separator } from '@/ui/separator';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+
+import { DonutChart } from './charts/donut-chart';
+
+type CategoryBreakdownProps = { totals: Totals; onSelect: (categoryId: string) => void };
+
+export function CategoryBreakdown({ totals, onSelect }: CategoryBreakdownProps): ReactNode {
+  const getCategory = useCategoryLookup();
+  return (
+    <Card>
+      <DonutChart totals={totals} onSelect={onSelect} />
+      {totals.categoryTotals.map(({ categoryId, durationMin, percent }, rowIndex) => {
+        const category = getCategory(categoryId);
+        const duration = formatDuration(durationMin);
+        return (
+          <Fragment key={categoryId}>
+            {rowIndex > 0 && <Separator inset={56} />}
+            <Touchable
+              aria-label={`${category.name}, ${duration}, ${formatPercent(percent)}`}
+              onPress={() => onSelect(categoryId)}
+              style={styles.row}
+            >
+              <CategoryBadge category={category} />
+              <View style={styles.labels}>
+                <Text variant="label" weight="medium" style={styles.name}>
+                  {category.name}
+                </Text>
+                <Text variant="control" weight="regular" color="textSecondary" isTabular>
+                  {duration}
+                </Text>
+              </View>
+              <Text variant="label" isTabular isCompact style={styles.percent}>
+                {formatPercent(percent)}
+              </Text>
+              <Icon icon={ChevronRight} size={18} color="textPlaceholder" />
+            </Touchable>
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 16,
+    paddingRight: 12,
+    paddingVertical: 10,
+  },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    marginLeft: 6,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+  percent: { minWidth: 44, textAlign: 'right' },
+});
