@@ -43,6 +43,23 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();
 }
 
+export function getRadio(page: Page, name: string): Locator {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+/** Answers the document picker that the import screen opens. */
+export async function chooseFile(
+  page: Page,
+  name: string,
+  content: string | Buffer,
+): Promise<void> {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  await (
+    await chooserPromise
+  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+}
+
 /** Opens the time picker from the button `fieldName` and confirms `clockTime` (24-hour). */
 export async function pickTime(
   page: Page,

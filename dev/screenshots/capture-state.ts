@@ -18,7 +18,7 @@ const ANIMATION_TIMEOUT_MS = 400;
  */
 export function captureState(
   name: string,
-  options: PreviewOptions,
+  options: PreviewOptions & { capturesFullHeight?: boolean },
   reachState?: (page: Page) => Promise<unknown>,
 ): void {
   for (const viewport of VIEWPORTS) {
@@ -26,6 +26,12 @@ export function captureState(
       await page.setViewportSize(viewport);
       await openPreview(page, options);
       await reachState?.(page);
+      if (options.capturesFullHeight) {
+        await page.setViewportSize({
+          ...viewport,
+          height: viewport.height + (await measureOverflow(page)),
+        });
+      }
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
@@ -34,4 +40,19 @@ export function captureState(
       }
     });
   }
+}
+
+/** Returns the height that the longest scroll view hides. */
+function measureOverflow(page: Page): Promise<number> {
+  return page
+    .locator('#root div')
+    .evaluateAll((elements) =>
+      Math.max(
+        ...elements.map((element) =>
+          getComputedStyle(element).overflowY === 'auto'
+            ? element.scrollHeight - element.clientHeight
+            : 0,
+        ),
+      ),
+    );
 }

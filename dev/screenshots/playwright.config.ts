@@ -5,5 +5,5 @@ import { baseConfig } from '../automation/playwright-base-config';
 export default defineConfig({
   ...baseConfig,
   testMatch: '*.states.ts',
-  use: { ...baseConfig.use, deviceScaleFactor: 1.5 },
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
 });
