@@ -35,7 +35,7 @@ export function EmptyState({
         illustration
       )}
       <View style={styles.text}>
-        <Text role="heading" variant="figure" isCentered style={styles.title}>
+        <Text role="heading" variant="subtitle" isCentered>
           {title}
         </Text>
         <Text variant="label" weight="regular" color="textSecondary" isCentered>
@@ -58,5 +58,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   iconTile: { padding: 20, borderRadius: RADII.sheet, backgroundColor: colors.fill },
   text: { maxWidth: 320, gap: 6 },
-  title: { fontSize: 20, lineHeight: 26 },
 }));

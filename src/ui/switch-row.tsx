@@ -17,6 +17,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
         <ListRow {...rowProps} />
       </View>
       <Switch
+        accessible
+        accessibilityState={{ checked: value }}
         aria-label={rowProps.label}
         value={value}
         onValueChange={onChange}

@@ -69,6 +69,12 @@ export const FONT_FAMILIES = {
 export const TEXT_VARIANTS = {
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.8 },
   figure: { fontFamily: FONT_FAMILIES.semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.6 },
+  subtitle: {
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.5,
+  },
   heading: {
     fontFamily: FONT_FAMILIES.semibold,
     fontSize: 17,

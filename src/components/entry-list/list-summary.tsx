@@ -1,24 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDuration, formatEntryCount } from '@/domain/formatting/quantities';
+import { attachUnits, formatDuration, formatEntryCount } from '@/domain/formatting/quantities';
 import { Text } from '@/ui/text';
 import { SCREEN_MARGIN } from '@/ui/tokens';
 
 type ListSummaryProps = { durationMin: number; entryCount: number; trailing?: ReactNode };
 
 export function ListSummary({ durationMin, entryCount, trailing }: ListSummaryProps): ReactNode {
+  const duration = formatDuration(durationMin);
+  const count = `in ${formatEntryCount(entryCount)}`;
   return (
     <View style={styles.summary}>
-      <Text variant="figure" isCompact style={styles.total}>
-        {formatDuration(durationMin)}
-        <Text
-          variant="label"
-          weight="regular"
-          color="textSecondary"
-          isCompact
-        >{` in ${formatEntryCount(entryCount)}`}</Text>
-      </Text>
+      <View accessible aria-label={`${duration} ${count}`} style={styles.total}>
+        <Text variant="subtitle" isCompact>
+          {attachUnits(duration)}
+        </Text>
+        <Text variant="label" weight="regular" color="textSecondary" isCompact>
+          {count}
+        </Text>
+      </View>
       {trailing}
     </View>
   );
@@ -33,5 +34,12 @@ const styles = StyleSheet.create({
     paddingLeft: SCREEN_MARGIN + 4,
     paddingRight: SCREEN_MARGIN,
   },
-  total: { flex: 1, fontSize: 20 },
+  total: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 5,
+    paddingVertical: 8,
+  },
 });

@@ -7,6 +7,11 @@ export function formatDuration(durationMin: number): string {
   return minuteCount === 0 ? hours : `${hours} ${minuteCount} min`;
 }
 
+/** Joins each number to its unit with a no-break space, for large text that can wrap. */
+export function attachUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 /** `58,400`. */
 export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CategoryBadge } from '@/components/category-badge';
 import type { Totals } from '@/domain/entries/totals';
@@ -14,10 +14,16 @@ import { Touchable } from '@/ui/touchable';
 
 import { DonutChart } from './charts/donut-chart';
 
+/** In a narrower window, each duration goes below its category's name. */
+const MIN_WIDTH_FOR_ONE_LINE = 360;
+
 type CategoryBreakdownProps = { totals: Totals; onSelect: (categoryId: string) => void };
 
 export function CategoryBreakdown({ totals, onSelect }: CategoryBreakdownProps): ReactNode {
   const getCategory = useCategoryLookup();
+  const { width, fontScale } = useWindowDimensions();
+  const isOneLine = width / fontScale >= MIN_WIDTH_FOR_ONE_LINE;
+
   return (
     <Card>
       <DonutChart totals={totals} onSelect={onSelect} />
@@ -33,7 +39,7 @@ export function CategoryBreakdown({ totals, onSelect }: CategoryBreakdownProps):
               style={styles.row}
             >
               <CategoryBadge category={category} />
-              <View style={styles.labels}>
+              <View style={[styles.labels, isOneLine && styles.oneLineLabels]}>
                 <Text variant="label" weight="medium" style={styles.name}>
                   {category.name}
                 </Text>
@@ -62,14 +68,8 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 10,
   },
-  labels: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    marginLeft: 6,
-  },
+  labels: { flex: 1, marginHorizontal: 6 },
+  oneLineLabels: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flexGrow: 1, flexShrink: 1 },
   percent: { minWidth: 44, textAlign: 'right' },
 });

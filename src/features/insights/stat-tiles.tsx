@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HighImpactStar } from '@/components/high-impact-star';
-import { formatCount, formatDuration, formatInteger } from '@/domain/formatting/quantities';
+import {
+  attachUnits,
+  formatCount,
+  formatDuration,
+  formatInteger,
+} from '@/domain/formatting/quantities';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -52,13 +57,17 @@ export function StatTiles({ insights, changeText, onOpenHighImpact }: StatTilesP
           trailing={<Icon icon={ChevronRight} size={18} color="textPlaceholder" />}
         />
       </Touchable>
-      <View accessible style={styles.fullCell}>
-        <StatTile
-          label="Longest entry"
-          value={formatDuration(longestEntry.durationMin)}
-          detail={longestEntry.title}
-        />
-      </View>
+      <Card accessible style={[styles.tile, styles.fullCell, styles.longestEntry]}>
+        <View style={styles.longestTitle}>
+          <Text variant="caption" color="textSecondary">
+            Longest entry
+          </Text>
+          <Text variant="label" numberOfLines={2}>
+            {longestEntry.title}
+          </Text>
+        </View>
+        <Text variant="figure">{formatDuration(longestEntry.durationMin)}</Text>
+      </Card>
     </View>
   );
 }
@@ -80,7 +89,7 @@ function StatTile({ label, value, detail, leading, trailing }: StatTileProps): R
       <View style={styles.valueRow}>
         {leading}
         <Text variant="figure" style={styles.value}>
-          {value}
+          {attachUnits(value)}
         </Text>
         {trailing}
       </View>
@@ -100,4 +109,12 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 2, paddingVertical: 13, paddingLeft: 16, paddingRight: 10 },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { flex: 1 },
+  longestEntry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingRight: 16,
+  },
+  longestTitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -98,7 +98,7 @@ export function ReminderSection(): ReactNode {
       {enabled && !nextTime && (
         <Notice
           severity="error"
-          message={`These hours are shorter than the ${formatDuration(intervalMin)} between reminders, so the change isn't saved yet.`}
+          message="These hours are shorter than the time between reminders, so the change isn't saved yet."
         />
       )}
     </Section>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Entry } from '@/domain/entries/entry';
 import { useServices } from '@/services/services';
 import { useFormatter } from '@/store/store-hooks';
-import { Chip } from '@/ui/chip';
+import { Button } from '@/ui/button';
 import { useToast } from '@/ui/toast/toast-controller';
 
 import { formatResultsAsText } from './model/format-results';
@@ -30,5 +30,5 @@ export function ShareResultsButton({ entries }: { entries: readonly Entry[] }): 
     }
   }
 
-  return <Chip label="Share as text" onPress={shareResults} />;
+  return <Button isCompact variant="secondary" label="Share as text" onPress={shareResults} />;
 }

@@ -12,8 +12,8 @@ export function PrivacyStatement(): ReactNode {
     <View style={styles.statement}>
       <Icon icon={Lock} size={16} color="textSecondary" />
       <Text variant="footnote" color="textSecondary" isCentered>
-        No account, no tracking, no network. Your log stays on this phone, and in the exports and
-        backups you make.
+        No account, no tracking, no network. Your log stays on this phone unless you export it or
+        back it up.
       </Text>
       <Text
         variant="caption"

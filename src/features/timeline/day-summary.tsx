@@ -31,7 +31,7 @@ export function DaySummary({ totals, hourHeight, onZoom }: DaySummaryProps): Rea
     >
       <View style={styles.figures}>
         <View style={styles.total}>
-          <Text variant="figure" isCompact style={styles.duration}>
+          <Text variant="subtitle" isCompact>
             {duration}
           </Text>
           <Text variant="label" weight="regular" color="textSecondary" isCompact>
@@ -72,7 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: 4,
   },
   total: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
-  duration: { fontSize: 20 },
   highImpact: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { Pie, PolarChart } from 'victory-native';
 
 import { listShareRanges, type Totals } from '@/domain/entries/totals';
-import { formatDuration, formatPercent } from '@/domain/formatting/quantities';
+import { attachUnits, formatDuration, formatPercent } from '@/domain/formatting/quantities';
 import { useCategoryLookup } from '@/store/store-hooks';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
@@ -75,7 +75,7 @@ export function DonutChart({ totals, onSelect }: DonutChartProps): ReactNode {
             isCentered
             isCompact
           >
-            {total}
+            {attachUnits(total)}
           </Text>
         </View>
       </View>

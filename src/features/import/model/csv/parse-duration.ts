@@ -3,7 +3,7 @@ import { getCell, type Columns } from './columns';
 const CLOCK_DURATION_PATTERN = /^(\d+):([0-5]?\d)(?::([0-5]?\d))?$/;
 const DECIMAL_PATTERN = /^\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 /** A spreadsheet can write 1,000 to 1,440 minutes with a thousands separator. */
-const THOUSANDS_PATTERN = /^1[.,'’\s](?=\d{3}(?!\d))/;
+const THOUSANDS_PATTERN = /^1[.,'’\s](?=\d{3}(?![\de]))/i;
 
 function parseDecimal(text: string): number {
   return DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;

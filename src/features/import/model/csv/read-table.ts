@@ -6,7 +6,7 @@ import { checkRowCount, ImportError } from '../import-errors';
 import { matchColumns, type Columns } from './columns';
 import { parseRows, type Dialect, type TableRow } from './parse-rows';
 
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 
@@ -21,21 +21,26 @@ type Header = TableRow & { dialect: Dialect; columns: Columns };
 
 export async function readTable(text: string, reportProgress: ProgressReporter): Promise<Table> {
   const header = findHeader(text);
+  const isPadded = header.cells.slice(1).every((cell) => cell.startsWith(' '));
   const rows: TableRow[] = [];
   let isInSummary = false;
 
   function addRow(row: TableRow): void {
     const { rowNumber, cells } = row;
-    checkRowCount(rowNumber - header.rowNumber);
     if (rowNumber <= header.rowNumber || cells.every((cell) => cell.trim() === '')) return;
+    checkRowCount(rowNumber - header.rowNumber);
 
     // Files that were joined together repeat the header.
     if (cells.every((cell, index) => cell === header.cells[index])) isInSummary = false;
     else if (isSummaryHeader(cells)) isInSummary = true;
-    else if (!isInSummary) rows.push(row);
+    else if (!isInSummary)
+      rows.push(isPadded ? { rowNumber, cells: cells.map((cell) => cell.trim()) } : row);
   }
 
-  await parseRows(text, header.dialect, addRow, reportProgress);
+  // A typed file can have a space after each delimiter, which would hide an opening quotation mark.
+  const { delimiter } = header.dialect;
+  const source = isPadded ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text;
+  await parseRows(source, header.dialect, addRow, reportProgress);
   return { columns: header.columns, columnCount: header.cells.length, rows };
 }
 
@@ -49,10 +54,7 @@ function findHeader(text: string): Header {
     const dialect: Dialect = { delimiter, newline: meta.linebreak === '\r' ? '\r' : '\n' };
     for (const [rowIndex, cells] of data.entries()) {
       const columns = matchColumns(cells);
-      const isFullySplit = !cells.some(
-        (cell) => delimiter.length > 1 && cell.includes(delimiter.trim()),
-      );
-      if (columns && isFullySplit) return { rowNumber: rowIndex + 1, cells, dialect, columns };
+      if (columns) return { rowNumber: rowIndex + 1, cells, dialect, columns };
     }
   }
   throw new ImportError(
