@@ -1,0 +1,89 @@
+import { importText } from '@dev/fixtures/import-text';
+
+const EXPECTED_ENTRY = {
+  title: 'Review, part 2',
+  startAt: '2026-01-20T15:30:00+01:00',
+  durationMin: 90,
+};
+const HEADER = 'date,start,end,title';
+const ROW = '2026-01-20,15:30,17:00,"Review, part 2"';
+
+test.each([
+  ['semicolons', 'date;start;end;title\n2026-01-20;15:30;17:00;Review, part 2'],
+  ['tabs', 'date\tstart\tend\ttitle\n2026-01-20\t15:30\t17:00\tReview, part 2'],
+  ['spaces after commas', 'date, start, end, title\n2026-01-20, 15:30, 17:00, "Review, part 2"'],
+  [
+    'another case and column order',
+    'TITLE,End Time,Start Time,Date\n"Review, part 2",17:00,15:30,2026-01-20',
+  ],
+  ['title rows and empty rows', `My log\n\n${HEADER}\n,,,\n${ROW}\n\n`],
+  ['mixed line ends', `${HEADER}\r\n${ROW}\n`],
+  ['CR line ends', `${HEADER}\r${ROW}\r`],
+  ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
+  ['12-hour times', `${HEADER}\n2026-01-20,3:30 p.m.,5 PM,"Review, part 2"`],
+  ['seconds', `${HEADER}\n2026-01-20,15:29:30,17:00:29,"Review, part 2"`],
+  ['offsets', 'start,end,title\n2026-01-20T14:30:00.000Z,2026-01-20 11:00 -0500,"Review, part 2"'],
+  [
+    'decimal hours in place of an end',
+    'date;start;hours;title\n2026-01-20;15:30;1,5;Review, part 2',
+  ],
+])('reads a file with %s', async (_description, text) => {
+  expect(await importText(text)).toMatchObject({
+    entries: [EXPECTED_ENTRY],
+    plan: { skippedRows: [] },
+  });
+});
+
+test.each([
+  '2026/1/20',
+  '20260120',
+  '20/01/2026',
+  '1/20/26',
+  '20.01.2026',
+  '20-Jan-26',
+  '20 January 2026',
+  'Tuesday, January 20th, 2026',
+  '2026-01-20 00:00:00',
+  '46042',
+])('reads the date %s', async (dateText) => {
+  const text = `${HEADER}\n${ROW.replace('2026-01-20', `"${dateText}"`)}`;
+
+  expect((await importText(text)).entries).toMatchObject([EXPECTED_ENTRY]);
+});
+
+test('an end before the start, with no end date, is on the next day', async () => {
+  expect(
+    (await importText(`${HEADER}\n2026-01-20,22:30,01:15,Release`)).entries[0].durationMin,
+  ).toBe(165);
+});
+
+test.each([
+  ['2026-02-31,10:00,11:00,Title', "Its date “2026-02-31” can't be read."],
+  ['26-01-20,10:00,11:00,Title', "Its date “26-01-20” can't be read."],
+  ['2026-01-20,25:00,11:00,Title', "Its start time “25:00” can't be read."],
+  ['2026-01-20,10:00,11.5,Title', "Its end time “11.5” can't be read."],
+  ['2026-01-20,10:00,11:00,Review, part 2', 'It has more columns than the header.'],
+  ['2999-01-20,10:00,11:00,Title', 'It ends in the future.'],
+])('skips the row %s', async (row, reason) => {
+  expect((await importText(`${HEADER}\n${row}`)).plan.skippedRows).toEqual([
+    { rowNumber: 2, reason },
+  ]);
+});
+
+test.each([
+  ['no text', '', 'This file is empty.'],
+  ['no usable columns', 'name,price\nTea,3', 'no usable columns'],
+  [
+    'an unclosed quotation mark',
+    `${HEADER}\n2026-01-20,10:00,11:00,"Title\n${ROW}`,
+    'Row 2 has a quotation mark',
+  ],
+  [
+    'both date orders',
+    `${HEADER}\n20/01/2026,10:00,11:00,A\n01/21/2026,10:00,11:00,B`,
+    'mixes dates',
+  ],
+  ['over 500,000 rows', `${HEADER}\n${'a\n'.repeat(500_001)}`, 'over 500,000 rows'],
+])('refuses a file with %s', async (_description, text, expectedMessage) => {
+  await expect(importText(text)).rejects.toThrow(expectedMessage);
+});
