@@ -45,5 +45,5 @@ const logicProject = {
 module.exports = {
   projects: [logicProject, createNativeProject('ios'), createNativeProject('android')],
   // The first whole-app test of a run transforms React Native and every route.
-  testTimeout: 240_000,
+  testTimeout: 180_000,
 };

@@ -1,6 +1,6 @@
 import type { Services } from '@/services/services';
 
-/** Files are object URLs, and sharing downloads them. A PDF is its HTML, which opens for printing. */
+/** Files are object URLs, and sharing downloads them. A PDF is its HTML, ready to print. */
 export function createBrowserFileServices(): Pick<
   Services,
   'files' | 'pdfRenderer' | 'shareSheet'
@@ -29,8 +29,7 @@ export function createBrowserFileServices(): Pick<
       },
     },
     pdfRenderer: {
-      renderPdf: ({ html, fileName }) =>
-        writeTextFile(`${fileName}.html`, [html, '<script>print()</script>']),
+      renderPdf: ({ html, fileName }) => writeTextFile(`${fileName}.html`, [html]),
     },
     shareSheet: {
       shareFile: downloadFile,

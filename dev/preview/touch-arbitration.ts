@@ -2,47 +2,55 @@ const LONG_PRESS_MS = 330;
 const TAP_TOLERANCE = 10;
 const DRAG_AREA_SELECTOR = '[data-testid^="drag-area-"]';
 
+type Gesture = 'tap' | 'longPress' | 'swipe' | 'scroll';
+
 /**
  * On a phone, an active gesture keeps the scroll view from scrolling and cancels the press beneath
  * it. A browser does neither, so this stands in for both.
  */
 export function emulateTouchArbitration(): void {
-  let pointerDown: PointerEvent | null = null;
-  let isLongPress = false;
-  let hasMoved = false;
+  let origin = { x: 0, y: 0 };
+  let gesture: Gesture = 'tap';
   let timeoutId: ReturnType<typeof setTimeout>;
 
-  addEventListener('pointerdown', (event) => {
-    pointerDown = event;
-    isLongPress = false;
-    hasMoved = false;
+  function handlePointerDown({ x, y }: PointerEvent): void {
+    origin = { x, y };
+    gesture = 'tap';
     clearTimeout(timeoutId);
-    timeoutId = setTimeout(() => (isLongPress = !hasMoved), LONG_PRESS_MS);
-  });
+    timeoutId = setTimeout(() => (gesture = 'longPress'), LONG_PRESS_MS);
+  }
 
-  addEventListener('pointermove', (event) => {
-    if (!pointerDown || event.buttons === 0) return;
-    hasMoved ||= Math.hypot(event.x - pointerDown.x, event.y - pointerDown.y) > TAP_TOLERANCE;
-  });
+  function handlePointerMove(event: PointerEvent): void {
+    const distanceX = Math.abs(event.x - origin.x);
+    const distanceY = Math.abs(event.y - origin.y);
+    if (gesture !== 'tap' || Math.hypot(distanceX, distanceY) <= TAP_TOLERANCE) return;
+    clearTimeout(timeoutId);
+    gesture =
+      distanceX > distanceY && !event.composedPath().some(isHorizontalScrollView)
+        ? 'swipe'
+        : 'scroll';
+  }
 
-  addEventListener(
-    'touchmove',
-    (event) => {
-      const isInDragArea =
-        event.target instanceof Element && event.target.closest(DRAG_AREA_SELECTOR);
-      if (event.cancelable && (isLongPress || isInDragArea || event.touches.length > 1))
-        event.preventDefault();
-    },
-    { passive: false },
-  );
+  function handleTouchMove(event: TouchEvent): void {
+    const isInDragArea =
+      event.target instanceof Element && event.target.closest(DRAG_AREA_SELECTOR);
+    const isClaimed =
+      gesture === 'longPress' || gesture === 'swipe' || isInDragArea || event.touches.length > 1;
+    if (isClaimed && event.cancelable) event.preventDefault();
+  }
 
-  addEventListener(
-    'click',
-    (event) => {
-      const isFromPointer = event.detail > 0;
-      const hasLiftedBlock = isLongPress && document.querySelector(DRAG_AREA_SELECTOR);
-      if (isFromPointer && (hasMoved || hasLiftedBlock)) event.stopPropagation();
-    },
-    { capture: true },
-  );
+  function handleClick(event: MouseEvent): void {
+    const isFromPointer = event.detail > 0;
+    const hasLiftedBlock = gesture === 'longPress' && document.querySelector(DRAG_AREA_SELECTOR);
+    if (isFromPointer && (gesture === 'swipe' || hasLiftedBlock)) event.stopPropagation();
+  }
+
+  addEventListener('pointerdown', handlePointerDown);
+  addEventListener('pointermove', handlePointerMove);
+  addEventListener('touchmove', handleTouchMove, { passive: false });
+  addEventListener('click', handleClick, { capture: true });
+}
+
+function isHorizontalScrollView(target: EventTarget): boolean {
+  return target instanceof Element && getComputedStyle(target).overflowX === 'auto';
 }

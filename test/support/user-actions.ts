@@ -1,19 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { advanceTime } from './render-app';
 
 type Name = string | RegExp;
 
-const ACTION_SETTLE_MS = 20;
+const ACTION_SETTLE_MS = 60;
 
 async function pressControl(role: string, name: Name) {
-  await fireEvent.press(screen.getByRole(role, { name }));
+  await userEvent.press(screen.getByRole(role, { name }));
   await advanceTime(ACTION_SETTLE_MS);
 }
 
 export const pressButton = (name: Name) => pressControl('button', name);
 export const pressTab = (name: Name) => pressControl('tab', name);
+export const pressCheckbox = (name: Name) => pressControl('checkbox', name);
 export const pressRadio = (name: Name) => pressControl('radio', name);
 
 export async function setSwitch(name: Name, value: boolean) {
