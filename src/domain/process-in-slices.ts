@@ -1,4 +1,4 @@
-const SLICE_ITEM_COUNT = 500;
+const SLICE_ITEM_COUNT = 1000;
 
 /** Lets input and rendering run between two slices of a long computation. */
 export function yieldToEventLoop(): Promise<void> {

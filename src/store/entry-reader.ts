@@ -36,15 +36,26 @@ export function createEntryReader(source: MonthSource): EntryReader {
   function listStartingIn(range: TimeRange): Entry[] {
     const firstMonth = toUtcMonth(range.startMs);
     const lastMonth = toUtcMonth(range.endMs - 1);
-    return months
+    const monthEntries = months
       .filter((month) => month >= firstMonth && month <= lastMonth)
-      .flatMap((month) => readMonth(month).filter((entry) => containsTime(range, entry.startMs)));
+      .map((month) => {
+        const isPartial = month === firstMonth || month === lastMonth;
+        return isPartial
+          ? readMonth(month).filter((entry) => containsTime(range, entry.startMs))
+          : readMonth(month);
+      });
+    return ([] as Entry[]).concat(...monthEntries);
   }
 
-  function listOverlapping({ startMs, endMs }: TimeRange): Entry[] {
-    const earliestStartMs = startMs - MAX_DURATION_MIN * MINUTE_MS;
-    const candidates = listStartingIn({ startMs: earliestStartMs, endMs });
-    return candidates.filter((entry) => entry.endMs > startMs);
+  function listOverlapping(range: TimeRange): Entry[] {
+    const lookback = {
+      startMs: range.startMs - MAX_DURATION_MIN * MINUTE_MS,
+      endMs: range.startMs,
+    };
+    const continuedEntries = listStartingIn(lookback).filter(
+      (entry) => entry.endMs > range.startMs,
+    );
+    return continuedEntries.concat(listStartingIn(range));
   }
 
   async function scanMonths(

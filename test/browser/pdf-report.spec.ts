@@ -1,3 +1,6 @@
+// pdf.js needs APIs that Node 20 lacks.
+import 'core-js/stable';
+
 import { expect, test } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { extractText, getDocumentProxy } from 'unpdf';

@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 
+import { fitsCodePoints } from '../text/code-points';
 import { getDurationMin, type TimeRange } from '../time/time-range';
 import { formatTimestamp, parseTimestamp } from '../time/timestamp';
-import { MAX_DURATION_MIN, notesSchema, titleSchema } from './entry-rules';
+import { MAX_DURATION_MIN, MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from './entry-rules';
 
 const storedEntrySchema = v.object({
   id: v.string(),
-  title: titleSchema,
-  notes: notesSchema,
+  title: v.string(),
+  notes: v.string(),
   categoryId: v.string(),
   startAt: v.string(),
   endAt: v.string(),
@@ -33,11 +34,23 @@ export function parseEntry(record: unknown): Entry | null {
 
   // The output is valibot's own copy. Extending it in place avoids a second copy of every entry.
   const entry = result.output as Entry;
+  entry.title = entry.title.trim();
   entry.startMs = parseTimestamp(entry.startAt);
   entry.endMs = parseTimestamp(entry.endAt);
   entry.durationMin = getDurationMin(entry);
-  const hasValidDuration = entry.durationMin >= 1 && entry.durationMin <= MAX_DURATION_MIN;
-  return hasValidDuration && entry.id !== '' ? entry : null;
+  return isWithinLimits(entry) ? entry : null;
+}
+
+/** Plain checks, because valibot pipes make reading a month about a fifth slower. */
+function isWithinLimits({ id, title, notes, durationMin }: Entry): boolean {
+  return (
+    id !== '' &&
+    title !== '' &&
+    fitsCodePoints(title, MAX_TITLE_LENGTH) &&
+    fitsCodePoints(notes, MAX_NOTES_LENGTH) &&
+    durationMin >= 1 &&
+    durationMin <= MAX_DURATION_MIN
+  );
 }
 
 export function toStoredEntry(entry: Entry): StoredEntry {

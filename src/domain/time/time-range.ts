@@ -25,6 +25,7 @@ export function hasOverlap(first: TimeRange, second: TimeRange): boolean {
 
 /** Returns the part of `range` inside `bounds`, with zero length when they do not overlap. */
 export function clipRange(range: TimeRange, bounds: TimeRange): TimeRange {
+  if (bounds.startMs <= range.startMs && range.endMs <= bounds.endMs) return range;
   const startMs = Math.max(range.startMs, bounds.startMs);
   return { startMs, endMs: Math.max(startMs, Math.min(range.endMs, bounds.endMs)) };
 }

@@ -1,5 +1,6 @@
 import { setTimeZone } from '@test/support/time-zone';
 
+import { listDates } from './date-range';
 import { formatTimestamp, parseTimestamp } from './timestamp';
 
 test.each([
@@ -22,9 +23,18 @@ test.each(['2027-01-31T13:00:00+01:00', '2027-01-31T12:00:00.000Z', '2027-01-31T
 
 test.each([
   '2027-02-31T10:00:00+01:00',
+  '2027-02-29T10:00:00+01:00',
   '2027-01-07T25:00:00+01:00',
   '2027-01-07T10:00:00',
   '2027-01-07',
 ])('rejects %s', (text) => {
   expect(parseTimestamp(text)).toBeNaN();
+});
+
+test('parses every day of a leap year', () => {
+  const timestamps = listDates({ from: '2028-01-01', to: '2028-12-31' }).map(
+    (date) => `${date}T00:00:00Z`,
+  );
+
+  expect(timestamps.map(parseTimestamp)).toEqual(timestamps.map(Date.parse));
 });

@@ -10,6 +10,7 @@ import { toLocalDate } from '@/domain/time/local-date';
 const BYTE_ORDER_MARK = '\uFEFF';
 const HEADER = 'date,start,end,duration_minutes,title,category,high_impact,notes';
 const NEWLINE = '\r\n';
+const PLAIN_WORDS_PATTERN = /^[^\s'",=+\-@][^",\r\n]*$/;
 
 /** Returns the file's text in consecutive parts. */
 export async function serializeCsv(
@@ -18,20 +19,22 @@ export async function serializeCsv(
   includesNotes: boolean,
 ): Promise<string[]> {
   const textParts = [BYTE_ORDER_MARK + HEADER + NEWLINE];
-  await processInSlices(entries, (slice) => {
-    const rows = slice.map((entry) => [
-      toLocalDate(entry.startMs),
-      toClockTime(entry.startMs),
-      toClockTime(entry.endMs),
-      entry.durationMin,
-      entry.title,
-      getCategory(entry.categoryId).name,
-      entry.highImpact ? 'yes' : 'no',
-      includesNotes ? entry.notes : '',
-    ]);
-    textParts.push(
-      Papa.unparse(rows, { newline: NEWLINE, escapeFormulae: FORMULA_PATTERN }) + NEWLINE,
-    );
-  });
+
+  function formatRow(entry: Entry): string {
+    const times = `${toLocalDate(entry.startMs)},${toClockTime(entry.startMs)},${toClockTime(entry.endMs)}`;
+    const title = formatCell(entry.title);
+    const category = formatCell(getCategory(entry.categoryId).name);
+    const highImpact = entry.highImpact ? 'yes' : 'no';
+    const notes = includesNotes ? formatCell(entry.notes) : '';
+    return `${times},${entry.durationMin},${title},${category},${highImpact},${notes}${NEWLINE}`;
+  }
+
+  await processInSlices(entries, (slice) => textParts.push(slice.map(formatRow).join('')));
   return textParts;
+}
+
+/** Most cells are plain words. Passing those through papaparse too would double the export time. */
+function formatCell(text: string): string {
+  if (text === '' || PLAIN_WORDS_PATTERN.test(text)) return text;
+  return Papa.unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
 }

@@ -3,7 +3,7 @@ import { calculateTotals, type Totals } from '@/domain/entries/totals';
 import { forEachClockHour } from '@/domain/time/clock-time';
 import { toTimeRange, type WeekStart } from '@/domain/time/date-range';
 import { getDayRange, toLocalDate } from '@/domain/time/local-date';
-import { clipRange, hasOverlap, MINUTE_MS, type TimeRange } from '@/domain/time/time-range';
+import { clipRange, MINUTE_MS, type TimeRange } from '@/domain/time/time-range';
 import type { EntryReader } from '@/store/entry-reader';
 
 import { calculateBars, getChartedRange, type BarSeries } from './bars';
@@ -27,7 +27,7 @@ export function calculateInsights(
   const range = toTimeRange(period);
   const chartedRange = getChartedRange(period, weekStart);
   const chartedEntries = entryReader.listOverlapping(toTimeRange(chartedRange));
-  const entries = chartedEntries.filter((entry) => hasOverlap(entry, range));
+  const entries = entryReader.listOverlapping(range);
   if (entries.length === 0) return null;
 
   return {

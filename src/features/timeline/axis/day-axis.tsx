@@ -1,11 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
-import Animated, {
-  LayoutAnimationConfig,
-  useAnimatedProps,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 
 import { getDurationMin } from '@/domain/time/time-range';
 
@@ -13,7 +9,7 @@ import { layoutBlocks } from '../model/day-layout';
 import type { TimelineDay } from '../model/timeline-data';
 import type { ScrollRequest } from '../use-selected-date';
 import { AXIS_PADDING } from './axis-metrics';
-import { EntryBlock } from './entry-block';
+import { EntryBlocks } from './entry-blocks';
 import { GapButtons } from './gap-buttons';
 import { HourGrid, NowLine } from './hour-grid';
 import { LiftedBlockView } from './lifted-block-view';
@@ -63,28 +59,23 @@ export function DayAxis({ day, scrollRequest, hourHeight, onZoom }: DayAxisProps
         >
           <Animated.View style={heightStyle}>
             <HourGrid dayRange={day.range} hourHeight={hourHeight} gutterWidth={gutterWidth} />
-            {/* Blocks animate when they are added or deleted, but not when the day changes. */}
-            <LayoutAnimationConfig key={day.date} skipEntering skipExiting>
-              <View collapsable={false} style={[styles.blockArea, { left: gutterWidth }]}>
-                <GapButtons
-                  blocks={blocks}
-                  dayRange={day.range}
-                  hourHeight={hourHeight}
-                  onPress={commands.openNewEntry}
-                />
-                {blocks.map((block) => (
-                  <EntryBlock
-                    key={block.entry.id}
-                    block={block}
-                    dayLengthMin={dayLengthMin}
-                    hourHeight={hourHeight}
-                    width={blockAreaWidth / block.columnCount}
-                    isLifted={block.entry.id === liftedBlock?.entryId}
-                    commands={commands}
-                  />
-                ))}
-              </View>
-            </LayoutAnimationConfig>
+            <View style={[styles.blockArea, { left: gutterWidth }]}>
+              <GapButtons
+                blocks={blocks}
+                dayRange={day.range}
+                hourHeight={hourHeight}
+                onPress={commands.openNewEntry}
+              />
+              <EntryBlocks
+                key={day.date}
+                blocks={blocks}
+                dayLengthMin={dayLengthMin}
+                hourHeight={hourHeight}
+                areaWidth={blockAreaWidth}
+                liftedEntryId={liftedBlock?.entryId}
+                commands={commands}
+              />
+            </View>
             <NowLine dayRange={day.range} gutterWidth={gutterWidth} />
             {liftedBlock && (
               <>

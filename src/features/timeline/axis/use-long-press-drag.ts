@@ -10,6 +10,7 @@ import type { AxisDrag } from './use-axis-drag';
 import type { AxisViewport } from './use-axis-viewport';
 
 const LONG_PRESS_MS = 350;
+const UNREACHABLE_DISTANCE = 1000;
 
 /** One gesture for the whole axis. It finds the pressed block itself, so blocks need no gesture. */
 export function useLongPressDrag(
@@ -31,6 +32,8 @@ export function useLongPressDrag(
 
   return usePanGesture({
     activateAfterLongPress: LONG_PRESS_MS,
+    // With the default, a swipe that has moved exactly the touch slop activates without the wait.
+    minDistance: UNREACHABLE_DISTANCE,
     maxPointers: 1,
     onActivate: (event) => {
       const xRatio = (event.x - gutterWidth) / blockAreaWidth;

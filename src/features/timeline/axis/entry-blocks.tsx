@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityActionEvent, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -33,20 +33,39 @@ const ADJUSTMENTS = [
 ];
 const ACCESSIBILITY_ACTIONS = ADJUSTMENTS.map(({ name, label }) => ({ name, label }));
 
-type EntryBlockProps = {
-  block: Block;
+type SharedProps = {
   dayLengthMin: number;
   hourHeight: number;
-  width: number;
-  isLifted: boolean;
+  areaWidth: number;
   commands: EntryCommands;
 };
+type EntryBlocksProps = SharedProps & { blocks: readonly Block[]; liftedEntryId?: string | null };
+type EntryBlockProps = SharedProps & { block: Block; isAdded: boolean; isLifted: boolean };
 
-export const EntryBlock = memo(function EntryBlock({
+/** The blocks of one day. Key it by date, so that a change of day animates no block. */
+export function EntryBlocks({
+  blocks,
+  liftedEntryId,
+  ...sharedProps
+}: EntryBlocksProps): ReactNode {
+  const [initialEntries] = useState(() => new Set(blocks.map((block) => block.entry)));
+  return blocks.map((block) => (
+    <EntryBlock
+      key={block.entry.id}
+      {...sharedProps}
+      block={block}
+      isAdded={!initialEntries.has(block.entry)}
+      isLifted={block.entry.id === liftedEntryId}
+    />
+  ));
+}
+
+const EntryBlock = memo(function EntryBlock({
   block,
   dayLengthMin,
   hourHeight,
-  width,
+  areaWidth,
+  isAdded,
   isLifted,
   commands,
 }: EntryBlockProps): ReactNode {
@@ -54,6 +73,9 @@ export const EntryBlock = memo(function EntryBlock({
   const { getTint } = useTheme();
   const formatter = useFormatter();
   const category = useCategoryLookup()(entry.categoryId);
+  const [wasOpened, setWasOpened] = useState(false);
+  // Only these blocks can be deleted in view. An exit animation on all of them slows a day switch.
+  const canExit = isAdded || wasOpened;
   const height = ((block.endMin - block.startMin) / 60) * hourHeight;
 
   function adjustTimes({ nativeEvent }: AccessibilityActionEvent): void {
@@ -67,8 +89,8 @@ export const EntryBlock = memo(function EntryBlock({
 
   return (
     <Animated.View
-      entering={ENTERING_ANIMATION}
-      exiting={EXITING_ANIMATION}
+      entering={isAdded ? ENTERING_ANIMATION : undefined}
+      exiting={canExit ? EXITING_ANIMATION : undefined}
       style={[
         getSpanStyle(block, dayLengthMin),
         { left: toPercent(columnIndex, columnCount), width: toPercent(1, columnCount) },
@@ -78,7 +100,10 @@ export const EntryBlock = memo(function EntryBlock({
         aria-label={describeEntry(entry, category, formatter) + (isContinued ? ', continued' : '')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={adjustTimes}
-        onPress={() => commands.openEntry(entry.id)}
+        onPress={() => {
+          setWasOpened(true);
+          commands.openEntry(entry.id);
+        }}
         style={[
           styles.block,
           { backgroundColor: getTint(category.color) },
@@ -92,7 +117,7 @@ export const EntryBlock = memo(function EntryBlock({
           category={category}
           formatter={formatter}
           isContinued={isContinued}
-          width={width}
+          width={areaWidth / columnCount}
           height={height}
         />
       </Touchable>
