@@ -9,12 +9,14 @@ import { getQuarantineKey, getSourceKey, QUARANTINE_KEY_PREFIX } from './storage
 /** The raw text of a record or value that failed validation, and the key it was read from. */
 export type InvalidValue = { key: string; text: string };
 
+type RecordParser<Item> = (record: unknown, previousItem?: Item) => Item | null;
+
 /**
  * Validated JSON values. Invalid data is skipped on read and preserved on write, so a key must be
  * read before it is written.
  */
 export type JsonStorage = {
-  readList: <Item>(key: string, parseRecord: (record: unknown) => Item | null) => Item[];
+  readList: <Item>(key: string, parseRecord: RecordParser<Item>) => Item[];
   /** Takes each missing or invalid field from `defaults`. */
   readObject: <Value extends object>(
     key: string,
@@ -39,7 +41,7 @@ export function createJsonStorage(
     diagnosticLog.recordEvent(`Key ${key} holds an invalid value of ${text.length} characters`);
   }
 
-  function readList<Item>(key: string, parseRecord: (record: unknown) => Item | null): Item[] {
+  function readList<Item>(key: string, parseRecord: RecordParser<Item>): Item[] {
     const text = storage.getString(key) ?? '[]';
     const records = parseJson(text);
     if (!Array.isArray(records)) {
@@ -50,7 +52,7 @@ export function createJsonStorage(
     const items: Item[] = [];
     const invalidRecords: unknown[] = [];
     for (const record of records) {
-      const item = parseRecord(record);
+      const item = parseRecord(record, items[items.length - 1]);
       if (item === null) invalidRecords.push(record);
       else items.push(item);
     }

@@ -12,14 +12,13 @@ const storedEntrySchema = v.object({
   categoryId: v.string(),
   startAt: v.string(),
   endAt: v.string(),
-  durationMin: v.number(),
   highImpact: v.boolean(),
   createdAt: v.string(),
   updatedAt: v.string(),
 });
 
-/** An entry as storage and backups hold it. */
-export type StoredEntry = v.InferOutput<typeof storedEntrySchema>;
+/** An entry as storage and backups hold it. `durationMin` is derived again on every read. */
+export type StoredEntry = v.InferOutput<typeof storedEntrySchema> & { durationMin: number };
 
 /** One logged activity, with `startAt` and `endAt` also parsed into a `TimeRange`. */
 export type Entry = StoredEntry & TimeRange;
@@ -27,15 +26,19 @@ export type Entry = StoredEntry & TimeRange;
 /** The fields that the user controls. The other fields are derived. */
 export type EntryValues = Pick<Entry, 'title' | 'notes' | 'categoryId' | 'highImpact'> & TimeRange;
 
-/** Validates a stored record. Returns null when it is invalid. */
-export function parseEntry(record: unknown): Entry | null {
+/**
+ * Validates a stored record, and returns null when it is invalid. Most entries start where
+ * `previousEntry` ends, so passing it avoids parsing that timestamp twice.
+ */
+export function parseEntry(record: unknown, previousEntry?: Entry): Entry | null {
   const result = v.safeParse(storedEntrySchema, record);
   if (!result.success) return null;
 
   // The output is valibot's own copy. Extending it in place avoids a second copy of every entry.
   const entry = result.output as Entry;
   entry.title = entry.title.trim();
-  entry.startMs = parseTimestamp(entry.startAt);
+  entry.startMs =
+    entry.startAt === previousEntry?.endAt ? previousEntry.endMs : parseTimestamp(entry.startAt);
   entry.endMs = parseTimestamp(entry.endAt);
   entry.durationMin = getDurationMin(entry);
   return isWithinLimits(entry) ? entry : null;

@@ -1,4 +1,4 @@
-import { clipRange, containsTime, getDurationMin, type TimeRange } from '../time/time-range';
+import { clipRange, getDurationMin, type TimeRange } from '../time/time-range';
 import type { Entry } from './entry';
 import { calculatePercentages } from './percentages';
 
@@ -25,12 +25,14 @@ export function calculateTotals(entries: readonly Entry[], range = UNBOUNDED_RAN
   let highImpactCount = 0;
 
   for (const entry of entries) {
-    const clippedMin = getDurationMin(clipRange(entry, range));
+    const startsInRange = entry.startMs >= range.startMs;
+    const isWhole = startsInRange && entry.endMs <= range.endMs;
+    const clippedMin = getDurationMin(isWhole ? entry : clipRange(entry, range));
     if (clippedMin === 0) continue;
     durationMin += clippedMin;
     const previousMin = minutesByCategoryId.get(entry.categoryId) ?? 0;
     minutesByCategoryId.set(entry.categoryId, previousMin + clippedMin);
-    if (containsTime(range, entry.startMs)) {
+    if (startsInRange) {
       entryCount += 1;
       if (entry.highImpact) highImpactCount += 1;
     }
