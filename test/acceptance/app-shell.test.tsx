@@ -74,3 +74,18 @@ test('does not reload on return to the foreground in the same time zone', async 
 
   expect(services.device.reloadCount).toBe(0);
 });
+
+test('a render error can be retried', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const services = createFakeServices();
+  const getString = jest.spyOn(services.replicas.primary, 'getString').mockImplementation(() => {
+    throw new Error('Injected failure');
+  });
+  await renderApp({ services });
+  getString.mockRestore();
+  consoleError.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Nothing logged for this day')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEntry } from '@dev/fixtures/builders';
+import { buildCategories, buildEntry } from '@dev/fixtures/builders';
 import { getButton } from '@test/support/queries';
 import { advanceTime, renderApp } from '@test/support/render-app';
 import {
@@ -159,4 +159,13 @@ test('a failure shows a message and returns to idle', async () => {
     "Couldn't create the file. Try a shorter range.",
   );
   expect(getButton('Export')).toBeEnabled();
+});
+
+test('with many categories, the filter is chosen from a list', async () => {
+  await renderExport({ categories: buildCategories(20) });
+  await pressButton('Choose a category');
+
+  await pressButton('Study');
+
+  expect(screen.getByText('1 entry · 30 min')).toBeOnTheScreen();
 });

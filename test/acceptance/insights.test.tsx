@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEntry } from '@dev/fixtures/builders';
+import { buildCategories, buildEntry } from '@dev/fixtures/builders';
 import { getButton, listLabels } from '@test/support/queries';
 import { renderApp } from '@test/support/render-app';
 import {
@@ -126,4 +126,16 @@ test('the hidden tab catches up with a change only when it is shown again', asyn
   await pressTab('Insights');
 
   expect(screen.getByLabelText(/2 h in total/)).toBeOnTheScreen();
+});
+
+test('a long legend shows its remaining categories on request', async () => {
+  const categories = buildCategories(12);
+  await renderApp({
+    url: '/insights',
+    data: { categories, entries: categories.map(({ id }) => buildEntry({ categoryId: id })) },
+  });
+
+  await pressButton('Show all 12 categories');
+
+  expect(listLabels('button', /^Project/)).toHaveLength(12);
 });

@@ -45,15 +45,17 @@ function LineContent({
   height,
 }: BlockContentProps): ReactNode {
   const isNarrow = width < MIN_WIDTHS.badgeBesideText;
+  const isWide = width >= MIN_WIDTHS.timeRange;
+  const regularVariant = isWide ? 'control' : 'caption';
   const isRegular = height >= MIN_HEIGHTS.regularLine && !isNarrow;
   const textProps = { numberOfLines: 1, isCompact: true, allowFontScaling: isRegular };
   return (
     <View style={[styles.line, isNarrow && styles.narrowLine]}>
-      <View style={width >= MIN_WIDTHS.timeRange && styles.badgeColumn}>
+      <View style={isWide && styles.badgeColumn}>
         <CategoryBadge category={category} size={isRegular ? 20 : 12} />
       </View>
       <Text
-        variant={isRegular ? 'control' : 'micro'}
+        variant={isRegular ? regularVariant : 'micro'}
         weight="semibold"
         style={styles.text}
         {...textProps}
@@ -63,7 +65,7 @@ function LineContent({
       {entry.highImpact && <HighImpactStar size={isRegular ? 16 : 11} />}
       {!isNarrow && (
         <Text
-          variant={isRegular ? 'footnote' : 'micro'}
+          variant={isRegular && isWide ? 'footnote' : 'micro'}
           weight="regular"
           color="textSecondary"
           {...textProps}

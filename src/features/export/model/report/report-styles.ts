@@ -25,7 +25,7 @@ th, td { padding: 5pt 8pt 5pt 0; border-bottom: 0.75pt solid ${COLORS.separator}
 .summary b { display: block; font-size: 14pt; letter-spacing: -0.4pt; }
 .day { margin-top: 4pt; margin-bottom: 12pt; }
 .dot { display: inline-block; margin-right: 6pt; border: 3pt solid; border-radius: 3pt; }
-.bar { border: 3pt solid; border-radius: 3pt; }
+.bar { display: inline-block; border: 3pt solid; border-radius: 3pt; }
 .star { width: 9pt; height: 9pt; margin-left: 3pt; fill: ${COLORS.highImpactFill}; stroke: ${COLORS.highImpactStroke}; stroke-width: 2; stroke-linejoin: round; }
 `;
   return { html: `<style>${css}</style>` };
