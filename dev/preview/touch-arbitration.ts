@@ -41,7 +41,7 @@ export function emulateTouchArbitration(): void {
 
   function handleClick(event: MouseEvent): void {
     const isFromPointer = event.detail > 0;
-    const hasLiftedBlock = gesture === 'longPress' && document.querySelector(DRAG_AREA_SELECTOR);
+    const hasLiftedBlock = gesture !== 'tap' && document.querySelector(DRAG_AREA_SELECTOR);
     if (isFromPointer && (gesture === 'swipe' || hasLiftedBlock)) event.stopPropagation();
   }
 

@@ -23,5 +23,5 @@ captureState('search-still-searching', { url: '/search?scenario=one-year' }, asy
     });
   });
   await page.getByRole('textbox').fill('report');
-  await page.getByText(/ in \d+ entries/).waitFor();
+  await page.getByText(/^in \d+ entries/).waitFor();
 });

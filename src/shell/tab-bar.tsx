@@ -5,7 +5,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type AccessibilityProps } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -26,14 +26,13 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
-      {TABS.map(({ routeName, href, label, icon }) => {
+      {TABS.map(({ routeName, href, label, icon }, tabIndex) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'textPrimary' : 'textSecondary';
         return (
           <Touchable
             key={routeName}
-            role="tab"
-            aria-label={label}
+            {...getAccessibilityProps(label, tabIndex)}
             aria-selected={isSelected}
             onPress={() => router.navigate(href)}
             style={styles.tab}
@@ -54,6 +53,13 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
       })}
     </View>
   );
+}
+
+/** VoiceOver has no trait for a tab, so on iOS a tab is a button whose label gives its position. */
+function getAccessibilityProps(label: string, tabIndex: number): AccessibilityProps {
+  return Platform.OS === 'ios'
+    ? { role: 'button', 'aria-label': `${label}, tab, ${tabIndex + 1} of ${TABS.length}` }
+    : { role: 'tab', 'aria-label': label };
 }
 
 const useStyles = createThemedStyles((colors) => ({

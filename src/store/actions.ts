@@ -25,6 +25,8 @@ export type StoreActions = {
   saveEntry: (entry: Entry) => boolean;
   /** `saveEntry` for an ID generated since launch, which spares searching the unread months. */
   addEntry: (entry: Entry) => boolean;
+  /** Replaces an entry that has been read, and leaves the last used category alone. */
+  replaceEntry: (entry: Entry) => boolean;
   deleteEntry: (entryId: string) => boolean;
   /** Undoes a deletion or an edit. A category deleted since then becomes its move target. */
   restoreEntry: (entry: Entry) => boolean;
@@ -63,6 +65,8 @@ export function createActions(
         ...listInsertMutations(entry),
       ]),
     addEntry: (entry) => commitMutations(() => listInsertMutations(entry)),
+    replaceEntry: (entry) =>
+      commitMutations(() => [{ type: 'putEntries', entries: [requireValid(entry, parseEntry)] }]),
     deleteEntry: (entryId) => commitMutations(() => [{ type: 'removeEntry', entryId }]),
     restoreEntry: (entry) =>
       commitMutations(() => [

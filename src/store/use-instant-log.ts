@@ -5,7 +5,7 @@ import { useAppStore } from './store-hooks';
 
 /** Returns `logEntry`, which saves without the editor, offers Undo, and returns false on failure. */
 export function useInstantLog(
-  offerUndo: (offer: { message: string; onUndo: () => void }) => void,
+  offerUndo: (offer: { message: string; subjectId: string; onUndo: () => void }) => void,
 ): (values: EntryValues) => boolean {
   const store = useAppStore();
   const { device, haptics } = useServices();
@@ -14,7 +14,11 @@ export function useInstantLog(
     const entry = createEntry(device.generateUuid(), values, Date.now());
     if (!store.addEntry(entry)) return false;
     haptics.playFeedback('success');
-    offerUndo({ message: `Logged “${entry.title}”`, onUndo: () => store.deleteEntry(entry.id) });
+    offerUndo({
+      message: `Logged “${entry.title}”`,
+      subjectId: entry.id,
+      onUndo: () => store.deleteEntry(entry.id),
+    });
     return true;
   };
 }

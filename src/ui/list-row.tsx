@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
+  // With flexShrink too, Yoga would give the labels a basis of 0 and never wrap the row.
+  labels: { maxWidth: '100%', flexGrow: 1, paddingVertical: 6 },
   labelsWithDescription: { flexBasis: 120 },
 });

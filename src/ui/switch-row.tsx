@@ -19,7 +19,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       <Switch
         accessible
         accessibilityState={{ checked: value }}
-        aria-label={rowProps.label}
+        // Switch passes its props to the native view unchanged, which ignores aria-label.
+        accessibilityLabel={rowProps.label}
         value={value}
         onValueChange={onChange}
         hitSlop={8}

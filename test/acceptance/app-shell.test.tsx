@@ -3,13 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { buildEntry } from '@dev/fixtures/builders';
 import { seedReplicas } from '@dev/fixtures/open-store';
+import { getTab } from '@test/support/queries';
 import { renderApp, returnToForeground } from '@test/support/render-app';
 import { pressButton, pressTab } from '@test/support/user-actions';
 
 test('opens on the Timeline tab', async () => {
   await renderApp();
 
-  expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
+  expect(getTab('Timeline')).toBeSelected();
 });
 
 test.each(['Insights', 'Export', 'Settings'])('the %s tab opens its screen', async (name) => {

@@ -119,3 +119,11 @@ test('a pinch zooms the axis around the fingers', async ({ page }) => {
     .toBeGreaterThan(2 * HOUR_HEIGHT);
   await expect.poll(async () => Math.abs((await getCenter(getBlock(page))).y - y)).toBeLessThan(20);
 });
+
+test('a tap on a lifted block opens its editor', async ({ page }) => {
+  await dragBlock(page, 0);
+
+  await page.getByTestId('drag-area-move').tap();
+
+  await expect(page.getByLabel('Title')).toHaveValue('Draft report');
+});

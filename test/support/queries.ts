@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 export const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
+
+export function getTab(name: string) {
+  return Platform.OS === 'ios'
+    ? getButton(new RegExp(`^${name}, tab,`))
+    : screen.getByRole('tab', { name });
+}
 
 /** Returns the accessibility labels of all matching controls. */
 export function listLabels(role: string, name?: RegExp) {

@@ -1,21 +1,22 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { getButton, getTab } from './queries';
 import { advanceTime } from './render-app';
 
 type Name = string | RegExp;
 
 const ACTION_SETTLE_MS = 60;
 
-async function pressControl(role: string, name: Name) {
-  await userEvent.press(screen.getByRole(role, { name }));
+async function pressControl(element) {
+  await userEvent.press(element);
   await advanceTime(ACTION_SETTLE_MS);
 }
 
-export const pressButton = (name: Name) => pressControl('button', name);
-export const pressTab = (name: Name) => pressControl('tab', name);
-export const pressCheckbox = (name: Name) => pressControl('checkbox', name);
-export const pressRadio = (name: Name) => pressControl('radio', name);
+export const pressButton = (name: Name) => pressControl(getButton(name));
+export const pressTab = (name: string) => pressControl(getTab(name));
+export const pressCheckbox = (name: Name) => pressControl(screen.getByRole('checkbox', { name }));
+export const pressRadio = (name: Name) => pressControl(screen.getByRole('radio', { name }));
 
 export async function setSwitch(name: Name, value: boolean) {
   await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);

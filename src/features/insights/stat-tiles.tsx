@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
     paddingRight: 16,
   },
-  longestTitle: { flexGrow: 1, flexShrink: 1 },
+  longestTitle: { maxWidth: '100%', flexGrow: 1 },
 });

@@ -4,7 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const TOAST_DURATION_MS = 5000;
 
-export type ToastRequest = { message: string; onUndo?: () => void };
+export type ToastRequest = {
+  message: string;
+  onUndo?: () => void;
+  /** The ID of the record that `onUndo` changes. */
+  subjectId?: string;
+};
 
 export type Toast = ToastRequest & { id: number; expiresAtMs: number };
 

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Pie, PolarChart } from 'victory-native';
 
 import { listShareRanges, type Totals } from '@/domain/entries/totals';
@@ -8,6 +7,7 @@ import { attachUnits, formatDuration, formatPercent } from '@/domain/formatting/
 import { useCategoryLookup } from '@/store/store-hooks';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 
 const DIAMETER = 200;
 const RADIUS = DIAMETER / 2;
@@ -39,47 +39,45 @@ export function DonutChart({ totals, onSelect }: DonutChartProps): ReactNode {
     angularStrokeColor: colors.surface,
   };
 
-  const tapGesture = useTapGesture({
-    runOnJS: true,
-    maxDistance: 10,
-    onActivate: ({ x, y }) => {
-      const categoryId = findCategoryIdAt(totals, x - RADIUS, y - RADIUS);
-      if (categoryId !== undefined) onSelect(categoryId);
-    },
-  });
+  const pressedIdRef = useRef<string>(undefined);
+
+  function recordPressedSlice({
+    nativeEvent: { locationX, locationY },
+  }: GestureResponderEvent): void {
+    pressedIdRef.current = findCategoryIdAt(totals, locationX - RADIUS, locationY - RADIUS);
+  }
 
   return (
-    <GestureDetector gesture={tapGesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Time by category, ${total} in total: ${slices.map(({ label }) => label).join(', ')}`}
-        style={styles.donut}
-      >
-        <PolarChart data={slices} labelKey="label" valueKey="durationMin" colorKey="color">
-          <Pie.Chart innerRadius={INNER_RADIUS} startAngle={-90}>
-            {() => (
-              <>
-                <Pie.Slice />
-                <Pie.SliceAngularInset angularInset={angularInset} />
-              </>
-            )}
-          </Pie.Chart>
-        </PolarChart>
-        <View style={styles.center}>
-          <Text variant="footnote" color="textSecondary" isCompact>
-            Total time
-          </Text>
-          <Text
-            variant={total.length <= MAX_LENGTH_FOR_LARGE_TOTAL ? 'title' : 'figure'}
-            isCentered
-            isCompact
-          >
-            {attachUnits(total)}
-          </Text>
-        </View>
+    <Touchable
+      onPressIn={recordPressedSlice}
+      onPress={() => pressedIdRef.current && onSelect(pressedIdRef.current)}
+      role="img"
+      aria-label={`Time by category, ${total} in total: ${slices.map(({ label }) => label).join(', ')}`}
+      style={styles.donut}
+    >
+      <PolarChart data={slices} labelKey="label" valueKey="durationMin" colorKey="color">
+        <Pie.Chart innerRadius={INNER_RADIUS} startAngle={-90}>
+          {() => (
+            <>
+              <Pie.Slice />
+              <Pie.SliceAngularInset angularInset={angularInset} />
+            </>
+          )}
+        </Pie.Chart>
+      </PolarChart>
+      <View style={styles.center}>
+        <Text variant="footnote" color="textSecondary" isCompact>
+          Total time
+        </Text>
+        <Text
+          variant={total.length <= MAX_LENGTH_FOR_LARGE_TOTAL ? 'title' : 'figure'}
+          isCentered
+          isCompact
+        >
+          {attachUnits(total)}
+        </Text>
       </View>
-    </GestureDetector>
+    </Touchable>
   );
 }
 

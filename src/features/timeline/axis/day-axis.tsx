@@ -91,6 +91,10 @@ export function DayAxis({ day, scrollRequest, hourHeight, onZoom }: DayAxisProps
                   hourHeight={hourHeight}
                   viewport={viewport}
                   axisDrag={axisDrag}
+                  onOpen={(entryId) => {
+                    editing.releaseBlock();
+                    commands.openEntry(entryId);
+                  }}
                 />
               </>
             )}

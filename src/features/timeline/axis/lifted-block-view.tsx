@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Pressable, View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -31,11 +31,12 @@ type LiftedBlockViewProps = {
   hourHeight: number;
   viewport: AxisViewport;
   axisDrag: AxisDrag;
+  onOpen: (entryId: string) => void;
 };
 
 /** The block under the finger, with its live times and its resize handles. */
 export function LiftedBlockView(props: LiftedBlockViewProps): ReactNode {
-  const { liftedBlock, day, hourHeight, viewport, axisDrag } = props;
+  const { liftedBlock, day, hourHeight, viewport, axisDrag, onOpen } = props;
   const { liveHourHeight } = viewport;
   const { liveSpan } = axisDrag;
   const styles = useStyles();
@@ -68,14 +69,16 @@ export function LiftedBlockView(props: LiftedBlockViewProps): ReactNode {
         style={[styles.block, { borderColor, backgroundColor: getTint(borderColor) }]}
       >
         {entry && (
-          <BlockContent
-            entry={{ ...entry, ...range, durationMin }}
-            category={getCategory(entry.categoryId)}
-            formatter={formatter}
-            isContinued={false}
-            width={viewport.blockAreaWidth}
-            height={(durationMin / 60) * hourHeight}
-          />
+          <Pressable aria-hidden onPress={() => onOpen(entry.id)} style={styles.content}>
+            <BlockContent
+              entry={{ ...entry, ...range, durationMin }}
+              category={getCategory(entry.categoryId)}
+              formatter={formatter}
+              isContinued={false}
+              width={viewport.blockAreaWidth}
+              height={(durationMin / 60) * hourHeight}
+            />
+          </Pressable>
         )}
       </DragArea>
       {liftedBlock.isDragging && (
@@ -147,6 +150,7 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   block: { flex: 1, borderRadius: RADII.block, borderWidth: 1.5, boxShadow: FLOATING_SHADOW },
+  content: { flex: 1 },
   timeLabel: {
     position: 'absolute',
     top: -4,

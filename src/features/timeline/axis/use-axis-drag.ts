@@ -13,6 +13,9 @@ import { AXIS_PADDING } from './axis-metrics';
 import type { AxisViewport } from './use-axis-viewport';
 import type { BlockEditing } from './use-block-editing';
 
+/** A frame callback has no previous frame after each render, which registers it again. */
+const DEFAULT_FRAME_DURATION_MS = 16;
+
 /** The functions are worklets. A `viewportY` is in points from the top of the axis viewport. */
 export type AxisDrag = {
   liveSpan: SharedValue<AxisSpan>;
@@ -81,7 +84,7 @@ export function useAxisDrag(
     if (!activeDrag.get()) return;
     const speed = getEdgeScrollSpeed(pointerY.get(), initialPointerY.get(), visibleHeight);
     if (speed !== 0) {
-      const offset = scrollY.get() + speed * (timeSincePreviousFrame ?? 0);
+      const offset = scrollY.get() + speed * (timeSincePreviousFrame ?? DEFAULT_FRAME_DURATION_MS);
       scrollTo(scrollViewRef, 0, Math.max(0, offset), false);
     }
     updateSpan();

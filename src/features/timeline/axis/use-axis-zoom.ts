@@ -53,6 +53,9 @@ export function useAxisZoom(
     onActivate: (event) => setFocalPoint(event.focalY),
     onUpdate: (event) => applyHourHeight(focalPoint.get().initialHourHeight * event.scale),
     onDeactivate: () => scheduleOnRN(onZoom, liveHourHeight.get()),
+    // iOS does not finalize a two-finger touch that never becomes a pinch.
+    onTouchesUp: () => isPinching.set(false),
+    onTouchesCancel: () => isPinching.set(false),
     onFinalize: () => isPinching.set(false),
   });
 

@@ -44,9 +44,10 @@ export function useEntryCommands(): EntryCommands {
       changeTimes: (entryId, range) => {
         const entry = store.getState().entries.findById(entryId);
         if (!entry || isSameRange(entry, range) || !validateRange(range)) return;
-        if (!store.saveEntry(updateEntry(entry, range, Date.now()))) return;
+        if (!store.replaceEntry(updateEntry(entry, range, Date.now()))) return;
         showToast({
           message: `Changed to ${formatter.formatTimeRange(range)}`,
+          subjectId: entryId,
           onUndo: () => store.restoreEntry(entry),
         });
       },

@@ -5,7 +5,7 @@ import { containsTime } from '@/domain/time/time-range';
 import { toAxisMin } from '../model/axis-span';
 import type { TimelineDay } from '../model/timeline-data';
 import type { ScrollRequest } from '../use-selected-date';
-import { AXIS_PADDING } from './axis-metrics';
+import { AXIS_PADDING, COVERED_HEIGHT } from './axis-metrics';
 import type { AxisViewport } from './use-axis-viewport';
 
 /** Points that stay visible below the current time or below the start of a saved entry. */
@@ -32,7 +32,12 @@ export function useOpeningScroll(
     } else {
       offset = getOffset(day.entries[0]?.startMs ?? day.range.startMs);
     }
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
+
+    const contentHeight = AXIS_PADDING.top + getOffset(day.range.endMs) + AXIS_PADDING.bottom;
+    const y = Math.max(0, Math.min(offset, contentHeight - visibleHeight - COVERED_HEIGHT));
+    // On mount, the scroll event can precede the registration of the handler that updates scrollY.
+    scrollY.set(y);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
   });
 
   useLayoutEffect(() => scrollToRequest(), [day.date, request, visibleHeight]);
