@@ -2,6 +2,8 @@ import type { Device, RegionalSettings } from '@/services/device';
 
 import appConfig from '../../app.json';
 
+const LAUNCH_TIME_ZONE = 'Europe/Berlin';
+
 export type FakeDevice = Device & {
   timeZone: string;
   settingsOpenCount: number;
@@ -10,7 +12,7 @@ export type FakeDevice = Device & {
 
 export function createFakeDevice(regionalSettings: Partial<RegionalSettings> = {}): FakeDevice {
   const device: FakeDevice = {
-    timeZone: 'Europe/Berlin',
+    timeZone: LAUNCH_TIME_ZONE,
     settingsOpenCount: 0,
     reloadCount: 0,
     appVersion: appConfig.expo.version,
@@ -21,7 +23,7 @@ export function createFakeDevice(regionalSettings: Partial<RegionalSettings> = {
       regionCode: 'GB',
       ...regionalSettings,
     },
-    getTimeZone: () => device.timeZone,
+    hasTimeZoneChanged: () => device.timeZone !== LAUNCH_TIME_ZONE,
     generateUuid: () => crypto.randomUUID(),
     openSystemSettings: async () => {
       device.settingsOpenCount += 1;

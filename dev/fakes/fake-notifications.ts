@@ -1,14 +1,15 @@
 import {
   MAX_SCHEDULED_COUNT,
   type NotificationAction,
+  type NotificationPermission,
   type NotificationResponse,
   type Notifications,
   type RepeatingNotification,
 } from '@/services/notifications';
 
 export type FakeNotifications = Notifications & {
-  /** A prompt turns `undetermined` into `granted`. After `denied`, no prompt is shown. */
-  permission: 'undetermined' | 'granted' | 'denied';
+  /** A prompt turns `askable` into `granted`. */
+  permission: NotificationPermission;
   allowsExactTiming: boolean;
   /** `scheduleNotification` throws once this many notifications are scheduled. */
   failureThreshold: number;
@@ -24,16 +25,15 @@ export function createFakeNotifications(): FakeNotifications {
   const pendingResponses: NotificationResponse[] = [];
 
   const fake: FakeNotifications = {
-    permission: 'undetermined',
+    permission: 'askable',
     allowsExactTiming: true,
     failureThreshold: Infinity,
     scheduled: new Map(),
     actions: [],
     dismissalCount: 0,
-    hasPermission: async () => fake.permission === 'granted',
+    getPermission: async () => fake.permission,
     requestPermission: async () => {
-      if (fake.permission === 'undetermined') fake.permission = 'granted';
-      return fake.hasPermission();
+      if (fake.permission === 'askable') fake.permission = 'granted';
     },
     isExactTimingAllowed: async () => fake.allowsExactTiming,
     requestExactTiming: async () => {

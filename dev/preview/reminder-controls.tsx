@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { toClockTime } from '@/domain/time/clock-time';
+import { MINUTE_MS } from '@/domain/time/time-range';
 import type { NotificationAction } from '@/services/notifications';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -35,7 +37,7 @@ export function ReminderControls({ notifications }: ControlProps): ReactNode {
   if (!isOpen) return null;
   return (
     <Sheet title="Reminder controls" onClose={returnToApp}>
-      <Section title="Deliver the next reminder now">
+      <Section title="Deliver a reminder now">
         <DeliveredReminder notifications={notifications} onResponse={returnToApp} />
       </Section>
       <Section title="System settings">
@@ -53,20 +55,21 @@ function DeliveredReminder({
   const [reminder] = notifications.scheduled.values();
   if (!reminder) return <Notice severity="info" message="Turn reminders on in Settings first." />;
 
+  const intervalMs = Number(reminder.data.intervalMin) * MINUTE_MS;
   const sendResponse = (action?: NotificationAction): void => {
     onResponse();
     notifications.sendResponse({
       actionId: action?.id ?? null,
       replyText: action?.textInput ? replyText : '',
       deliveredAtMs: Date.now(),
-      data: reminder.data,
+      data: { ...reminder.data, sinceTime: toClockTime(Date.now() - intervalMs) },
     });
   };
 
   return (
     <>
       <Card>
-        <ListRow label={reminder.body} onPress={() => sendResponse()} />
+        <ListRow label="Tap the reminder" onPress={() => sendResponse()} />
         <TextInput
           aria-label="Reply"
           placeholder="Reply"
@@ -99,8 +102,8 @@ function SystemSettings({ notifications }: ControlProps): ReactNode {
     <ListCard separatorInset={16}>
       <SwitchRow
         label="Deny permission"
-        value={values.permission === 'denied'}
-        onChange={(isDenied) => applyChanges({ permission: isDenied ? 'denied' : 'granted' })}
+        value={values.permission === 'blocked'}
+        onChange={(isDenied) => applyChanges({ permission: isDenied ? 'blocked' : 'granted' })}
       />
       <SwitchRow
         label="Deny exact timing"

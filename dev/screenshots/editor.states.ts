@@ -26,9 +26,6 @@ captureState('editor-error-length', NEW_ENTRY, (page) =>
 );
 captureState('editor-error-order', PAST_ENTRY, pickOvernightTimes);
 captureState('editor-error-future', NEW_ENTRY, (page) => pickTime(page, /^End,/, '16:00'));
-captureState('editor-error-too-long', { url: '/entry/new', now: '00:10' }, (page) =>
-  pickTime(page, /^Start,/, '00:00'),
-);
 captureState('editor-50-categories', { ...NEW_ENTRY, data: { categories: buildCategories(45) } });
 captureState('editor-delete-prompt', STORED_ENTRY, (page) => getButton(page, 'Delete').click());
 captureState('editor-not-found', { url: '/entry/missing' });
@@ -64,4 +61,10 @@ captureState('editor-storage-failure', PAST_ENTRY, async (page) => {
     };
   });
   await getButton(page, 'Save').click();
+});
+
+captureState('editor-error-too-long', PAST_ENTRY, async (page) => {
+  await pickOvernightTimes(page);
+  await getButton(page, 'Ends next day').click();
+  await pickTime(page, /^Start,/, '00:30');
 });

@@ -30,7 +30,7 @@ captureState(
   enableReminders,
 );
 captureState('settings-permission-denied', SETTINGS, (page) =>
-  enableReminders(page, { permission: 'denied' }),
+  enableReminders(page, { permission: 'blocked' }),
 );
 captureState('settings-exact-timing', SETTINGS, (page) =>
   enableReminders(page, { allowsExactTiming: false }),

@@ -20,3 +20,6 @@ export const timeMsParam = createOptionalParam(
     v.transform((text) => floorToMinutes(Number(text))),
   ),
 );
+
+/** Makes the entry editor return to the screen beneath it, instead of to the Timeline. */
+export const GO_BACK_AFTER_SAVE = { afterSave: 'back' };

@@ -69,6 +69,7 @@ test('a PDF is printed with its page size and margins in points', async () => {
 
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: '<p>',
+    textZoom: 100,
     width: 595,
     height: 842,
     margins: { top: 48, right: 48, bottom: 48, left: 48 },

@@ -11,7 +11,7 @@ import type { Device } from '@/services/device';
 const SUNDAY = 1;
 
 export function createNativeDevice(): Device {
-  const [{ firstWeekday, uses24hourClock }] = getCalendars();
+  const [{ firstWeekday, uses24hourClock, timeZone }] = getCalendars();
   const [{ regionCode }] = getLocales();
 
   return {
@@ -22,7 +22,7 @@ export function createNativeDevice(): Device {
       dateOrder: getDateOrder(regionCode),
       regionCode,
     },
-    getTimeZone: () => getCalendars()[0].timeZone,
+    hasTimeZoneChanged: () => getCalendars()[0].timeZone !== timeZone,
     generateUuid: () => randomUUID(),
     openSystemSettings: () => Linking.openSettings(),
     reloadApp: () => reloadAppAsync(),

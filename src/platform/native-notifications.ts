@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { toMinuteOfDay } from '@/domain/time/clock-time';
 import type {
+  NotificationPermission,
   NotificationResponse,
   Notifications,
   RepeatingNotification,
@@ -17,14 +18,15 @@ export function createNativeNotifications(): Notifications {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });
   const handledResponseKeys = new Set<string>();
 
   return {
-    hasPermission: async () => (await ExpoNotifications.getPermissionsAsync()).granted,
+    getPermission,
     requestPermission,
     isExactTimingAllowed: async () =>
       (await ExpoNotifications.getExactAlarmPermissionsAsync()).granted,
@@ -54,17 +56,21 @@ async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await ExpoNotifications.setNotificationChannelAsync(GROUP_ID, {
     name: 'Reminders',
-    importance: ExpoNotifications.AndroidImportance.DEFAULT,
+    importance: ExpoNotifications.AndroidImportance.HIGH,
   });
 }
 
-async function requestPermission(): Promise<boolean> {
-  // Android shows the prompt only once a channel exists.
-  await createAndroidChannel();
+async function getPermission(): Promise<NotificationPermission> {
   // Android reports the status "denied" before the first prompt, so only canAskAgain decides.
   const { granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
-  if (granted || !canAskAgain) return granted;
-  return (await ExpoNotifications.requestPermissionsAsync()).granted;
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'blocked';
+}
+
+async function requestPermission(): Promise<void> {
+  // Android shows the prompt only once a channel exists.
+  await createAndroidChannel();
+  if ((await getPermission()) === 'askable') await ExpoNotifications.requestPermissionsAsync();
 }
 
 async function scheduleNotification({

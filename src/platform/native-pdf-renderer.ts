@@ -9,6 +9,8 @@ export const nativePdfRenderer: PdfRenderer = {
   renderPdf: async ({ html, fileName, pageSize, marginPt }) => {
     const { uri } = await printToFileAsync({
       html,
+      // Without this, Android scales the text by the system font size.
+      textZoom: 100,
       width: pageSize.widthPt,
       height: pageSize.heightPt,
       margins: { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt },

@@ -14,8 +14,8 @@ export type Device = {
   appVersion: string;
   /** The values at launch. */
   regionalSettings: RegionalSettings;
-  /** Returns the current IANA zone, which can differ from the zone that `Date` has cached. */
-  getTimeZone: () => string | null;
+  /** True once the zone differs from the one that the JavaScript runtime started in. */
+  hasTimeZoneChanged: () => boolean;
   generateUuid: () => string;
   openSystemSettings: () => Promise<void>;
   reloadApp: () => Promise<void>;

@@ -25,11 +25,14 @@ export type NotificationResponse = {
   data: unknown;
 };
 
+/** `blocked` means that only the system settings can grant permission. */
+export type NotificationPermission = 'granted' | 'askable' | 'blocked';
+
 /** Local notifications only. */
 export type Notifications = {
-  hasPermission: () => Promise<boolean>;
-  /** Prompts if the system still allows a prompt. Resolves to whether permission is granted. */
-  requestPermission: () => Promise<boolean>;
+  getPermission: () => Promise<NotificationPermission>;
+  /** Prompts if the system still allows a prompt. */
+  requestPermission: () => Promise<void>;
   /** While this is false, Android can deliver up to an hour late. Always true on iOS. */
   isExactTimingAllowed: () => Promise<boolean>;
   requestExactTiming: () => Promise<void>;

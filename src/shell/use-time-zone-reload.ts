@@ -1,24 +1,30 @@
+import { useSegments } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/services/services';
 import { useForegroundListener } from '@/services/use-foreground-listener';
-import { useUnsavedFormsStore } from '@/ui/navigation/unsaved-forms';
+import { useToast } from '@/ui/toast/toast-controller';
+
+/** The response to a reminder can arrive just after the app becomes active. */
+const RELOAD_DELAY_MS = 500;
 
 /**
  * Hermes can keep the old zone in `Date` after the device's time zone changes, so the app reloads.
- * It waits until no form has unsaved changes.
+ * It waits for a tab with no toast, so that no form and no Undo is lost.
  */
 export function useTimeZoneReload(): void {
   const { device } = useServices();
-  const [launchTimeZone] = useState(device.getTimeZone);
-  const [currentTimeZone, setCurrentTimeZone] = useState(launchTimeZone);
-  const hasUnsavedForm = useStore(useUnsavedFormsStore(), ({ formCount }) => formCount > 0);
-  const shouldReload = currentTimeZone !== launchTimeZone && !hasUnsavedForm;
+  const [hasZoneChanged, setHasZoneChanged] = useState(device.hasTimeZoneChanged);
+  const [routeGroup] = useSegments();
+  const hasToast = useStore(useToast().store, ({ toast }) => toast !== null);
+  const shouldReload = hasZoneChanged && routeGroup === '(tabs)' && !hasToast;
 
-  useForegroundListener(() => setCurrentTimeZone(device.getTimeZone()));
+  useForegroundListener(() => setHasZoneChanged(device.hasTimeZoneChanged()));
 
   useEffect(() => {
-    if (shouldReload) void device.reloadApp();
+    if (!shouldReload) return;
+    const timeoutId = setTimeout(device.reloadApp, RELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [shouldReload, device]);
 }

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { failWrites } from '@dev/fakes/memory-storage';
 import { buildEntry } from '@dev/fixtures/builders';
 import { getButton, getEditorTimes, listLabels } from '@test/support/queries';
-import { renderApp, restartApp, returnToForeground } from '@test/support/render-app';
+import { advanceTime, renderApp, restartApp, returnToForeground } from '@test/support/render-app';
 import { enterText, pickValue, pressButton, pressRadio } from '@test/support/user-actions';
 
 async function startEntry(options) {
@@ -151,6 +151,7 @@ test.each([
 
 test('rejects a span of more than 24 hours', async () => {
   await startEntry({ now: '00:10' });
+  await pickValue(/^Start,/, '22:00');
 
   await pickValue(/^Start,/, '00:05');
 
@@ -215,6 +216,7 @@ describe('closing a form with changes', () => {
     expect(services.device.reloadCount).toBe(0);
 
     await pressButton('Save');
+    await advanceTime(500);
 
     expect(services.device.reloadCount).toBe(1);
   });

@@ -38,7 +38,7 @@ describe('turning reminders on', () => {
   });
 
   test('without permission turns the switch off and links to the system settings', async () => {
-    const { device } = await enableReminders({ permission: 'denied' });
+    const { device } = await enableReminders({ permission: 'blocked' });
     expect(getReminderSwitch()).not.toBeChecked();
 
     await pressButton('Enable in system settings');
@@ -60,6 +60,15 @@ describe('turning reminders on', () => {
 
     expect(queryButton('Allow exact timing')).toBeNull();
   });
+});
+
+test('blocked permission shows the system settings row before any attempt', async () => {
+  const services = createFakeServices();
+  services.notifications.permission = 'blocked';
+
+  await renderApp({ url: '/settings', services });
+
+  expect(getButton('Enable in system settings')).toBeOnTheScreen();
 });
 
 describe('changing the schedule', () => {
@@ -101,11 +110,12 @@ describe('returning to the foreground', () => {
 
   test('notices that permission was revoked', async () => {
     const { notifications } = await enableReminders();
-    notifications.permission = 'denied';
+    notifications.permission = 'blocked';
 
     await returnToForeground();
 
-    expect(getButton('Enable in system settings')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Reminders are off/);
+    expect(notifications.scheduled.size).toBe(0);
   });
 
   test('dismisses delivered reminders', async () => {
@@ -133,6 +143,7 @@ describe('tapping a reminder', () => {
     });
 
     await respondToReminder(services);
+    expect(getEditorTimes()).toBe('Today | 14:30 | 15:00');
     await pressButton('Close');
 
     expect(getPathname()).toBe('/');
@@ -183,9 +194,41 @@ describe('a typed reply', () => {
   test('opens in the editor when its range is already logged', async () => {
     const { services } = await renderWithReminders({ entries: [buildEntry({ endAt: '15:00' })] });
 
-    await respondToReminder(services, 'Type it', 'Q&A at 100%');
+    await respondToReminder(services, 'Type it', 'Q&A at 100%, a%20b');
 
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Q&A at 100%');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Q&A at 100%, a%20b');
+  });
+
+  test('that opened in the editor is not discarded without a question', async () => {
+    const { services } = await renderWithReminders();
+    await respondToReminder(services, 'Type it', 'a'.repeat(101));
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('that opened over an unsaved form returns to that form when saved', async () => {
+    const { services } = await renderWithReminders({ url: '/entry/new' });
+    await enterText('Title', 'Half typed');
+    await respondToReminder(services, 'Type it', 'a'.repeat(101));
+    await enterText('Title', 'Shorter');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Half typed');
+  });
+
+  test('after a time zone change logs one interval and holds back the reload', async () => {
+    const { services, readStoredData } = await renderWithReminders();
+    services.device.timeZone = 'America/New_York';
+    jest.setSystemTime(toTimeMs('21:00'));
+
+    await respondToReminder(services, 'Type it', 'Team retro');
+    await returnToForeground();
+
+    expect(readStoredData().entries).toMatchObject([{ durationMin: 30 }]);
+    expect(services.device.reloadCount).toBe(0);
   });
 
   test('opens in the editor when storage fails', async () => {

@@ -43,6 +43,15 @@ describe('the quick log bar', () => {
     expect(readStoredData().entries).toEqual(entries);
   });
 
+  test('withdraws Undo when the logged entry is opened', async () => {
+    await renderApp({ data: { entries } });
+    await pressButton('Log Café break');
+
+    await pressButton(/^Café break, Rest, 14:00/);
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   test.each([
     ['there are no suggestions', {}],
     ['the only title is over 90 days old', { data: { entries }, now: '2027-04-10 12:00' }],

@@ -75,4 +75,5 @@ export async function returnToForeground(now?: string) {
   await act(async () => appStateListeners.forEach((listener) => listener('background')));
   if (now) jest.setSystemTime(toTimeMs(now));
   await act(async () => appStateListeners.forEach((listener) => listener('active')));
+  await advanceTime(LAUNCH_SETTLE_MS);
 }

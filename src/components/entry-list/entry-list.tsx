@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { CategoryLookup } from '@/domain/categories/category-queries';
 import type { Entry } from '@/domain/entries/entry';
 import type { Formatter } from '@/domain/formatting/formatter';
+import { GO_BACK_AFTER_SAVE } from '@/domain/route-params';
 import { toLocalDate, type LocalDate } from '@/domain/time/local-date';
 import { SectionTitle } from '@/ui/section';
 import { Separator } from '@/ui/separator';
@@ -41,7 +42,8 @@ export const EntryList = memo(function EntryList({
   const [pageCount, setPageCount] = useState(1);
   const pagedEntries = useMemo(() => entries.slice(0, pageCount * PAGE_SIZE), [entries, pageCount]);
   const openEntry = useCallback(
-    ({ id }: Entry) => router.navigate({ pathname: '/entry/[id]', params: { id, origin: 'list' } }),
+    ({ id }: Entry) =>
+      router.navigate({ pathname: '/entry/[id]', params: { id, ...GO_BACK_AFTER_SAVE } }),
     [router],
   );
 

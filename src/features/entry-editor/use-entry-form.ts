@@ -1,7 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { createEntry, updateEntry, type Entry } from '@/domain/entries/entry';
+import { GO_BACK_AFTER_SAVE } from '@/domain/route-params';
 import { useServices } from '@/services/services';
 import { useNowMs } from '@/services/use-clock';
 import { useAppStore } from '@/store/store-hooks';
@@ -23,17 +24,24 @@ type EntryFormState = {
 
 export function useEntryForm(initialDraft: EntryDraft, storedEntry: Entry | null): EntryFormState {
   const router = useRouter();
-  const { origin } = useLocalSearchParams();
+  const { afterSave } = useLocalSearchParams();
   const store = useAppStore();
   const { device, dialogs, haptics } = useServices();
-  const { showToast, hideToast } = useToast();
+  const { store: toastStore, showToast, hideToast } = useToast();
   const nowMs = useNowMs();
   // The ID is assigned when the form opens, so that a retry cannot save a second entry.
   const [entryId] = useState(() => storedEntry?.id ?? device.generateUuid());
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const closeForm = useDiscardGuard(hasChanges(draft, initialDraft), dialogs.confirmAction);
+  // A new entry can open with a title that was typed into a reminder.
+  const isDirty = hasChanges(draft, initialDraft) || (!storedEntry && draft.title !== '');
+  const closeForm = useDiscardGuard(isDirty, dialogs.confirmAction);
   const errors = findDraftErrors(draft, nowMs);
+
+  // Undo would change the entry beneath its open form.
+  useEffect(() => {
+    if (toastStore.getState().toast?.subjectId === entryId) hideToast();
+  }, [toastStore, hideToast, entryId]);
 
   function saveDraft(): void {
     setIsSubmitted(true);
@@ -47,10 +55,10 @@ export function useEntryForm(initialDraft: EntryDraft, storedEntry: Entry | null
     if (!isSaved) return;
 
     haptics.playFeedback('success');
-    // A pending Undo would overwrite this save, and a storage error no longer applies.
-    hideToast();
+    // The error from an earlier attempt no longer applies.
+    if (!toastStore.getState().toast?.onUndo) hideToast();
     closeForm(() => {
-      if (origin === 'list') router.back();
+      if (afterSave === GO_BACK_AFTER_SAVE.afterSave) router.back();
       else router.dismissTo({ pathname: '/', params: { timeMs: draft.startMs } });
     });
   }

@@ -16,9 +16,7 @@ export function ReminderProvider({ children }: { children: ReactNode }): ReactNo
   const services = useServices();
   const { showToast } = useToast();
   const [scheduler] = useState(() =>
-    createReminderScheduler(store, services, () =>
-      showToast({ message: "Couldn't set reminders." }),
-    ),
+    createReminderScheduler(store, services, (message) => showToast({ message })),
   );
 
   useEffect(() => {

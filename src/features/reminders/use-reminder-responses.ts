@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { GO_BACK_AFTER_SAVE } from '@/domain/route-params';
 import type { NotificationResponse } from '@/services/notifications';
 import { useServices } from '@/services/services';
 import { useAppStore } from '@/store/store-hooks';
@@ -13,12 +14,17 @@ import { resolveResponse } from './model/reminder-response';
 export function useReminderResponses(): void {
   const router = useRouter();
   const store = useAppStore();
-  const { notifications } = useServices();
+  const { device, notifications } = useServices();
   const unsavedForms = useUnsavedFormsStore();
   const logEntry = useInstantLog(useToast().showToast);
 
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
-    const outcome = resolveResponse(response, store.getState(), Date.now());
+    const outcome = resolveResponse(
+      response,
+      store.getState(),
+      Date.now(),
+      device.hasTimeZoneChanged(),
+    );
     if (!outcome) return;
 
     const { values, editorParams } = outcome;
@@ -31,7 +37,8 @@ export function useReminderResponses(): void {
     // A second editor covers a form with unsaved changes only to keep a typed reply.
     if (hasUnsavedForm && response.replyText === '') return;
     if (!hasUnsavedForm && router.canDismiss()) router.dismissAll();
-    router.push({ pathname: '/entry/new', params: editorParams });
+    const params = hasUnsavedForm ? { ...editorParams, ...GO_BACK_AFTER_SAVE } : editorParams;
+    router.push({ pathname: '/entry/new', params });
   });
 
   useEffect(

@@ -22,6 +22,12 @@ describe('a duration preset', () => {
   });
 });
 
+test('a start picked just after midnight is on the new day', () => {
+  expect(setStartTime(buildDraft('2027-01-06 23:50', '00:20'), '00:05').startMs).toBe(
+    toTimeMs('00:05'),
+  );
+});
+
 describe('picking an end', () => {
   test('before the start does not roll over to the next day', () => {
     expect(setEndTime(buildDraft('12:00', '13:00'), '11:00').endMs).toBe(toTimeMs('11:00'));

@@ -50,8 +50,14 @@ export function setDate(draft: EntryDraft, date: LocalDate): EntryDraft {
   };
 }
 
+/**
+ * The start keeps its date, with one exception: just after midnight the default start is on the
+ * previous day, and a first pick before the end's clock time means the end's date.
+ */
 export function setStartTime(draft: EntryDraft, clockTime: ClockTime): EntryDraft {
-  const startMs = moveTime(draft.startMs, toLocalDate(draft.startMs), clockTime);
+  const usesEndDate = !draft.isStartEdited && clockTime < toClockTime(draft.endMs);
+  const date = toLocalDate(usesEndDate ? draft.endMs : draft.startMs);
+  const startMs = moveTime(draft.startMs, date, clockTime);
   return { ...draft, startMs, isStartEdited: true };
 }
 

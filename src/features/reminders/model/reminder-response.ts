@@ -9,7 +9,7 @@ import { intervalMinSchema } from '@/domain/settings/reminder-settings';
 import { foldText } from '@/domain/text/fold-text';
 import { isClockTime, toClockTime, type ClockTime } from '@/domain/time/clock-time';
 import { addDays, combineDateAndTime, toLocalDate } from '@/domain/time/local-date';
-import { floorToMinutes } from '@/domain/time/time-range';
+import { floorToMinutes, MINUTE_MS } from '@/domain/time/time-range';
 import type { NotificationAction, NotificationResponse } from '@/services/notifications';
 import type { AppData } from '@/store/repository';
 
@@ -45,6 +45,7 @@ export function resolveResponse(
   response: NotificationResponse,
   data: AppData,
   nowMs: number,
+  isZoneStale = false,
 ): ResponseOutcome | null {
   if (!v.is(reminderDataSchema, response.data)) return null;
   const { intervalMin, sinceTime } = response.data;
@@ -56,7 +57,11 @@ export function resolveResponse(
   });
   const latestEntry = findLatestEntry(history);
   const endMs = floorToMinutes(response.deliveredAtMs);
-  const startMs = Math.max(findLastOccurrence(sinceTime, endMs), latestEntry?.endMs ?? 0);
+  // `sinceTime` is in the device's zone, so it cannot be read while `Date` has another.
+  const sinceMs = isZoneStale
+    ? endMs - intervalMin * MINUTE_MS
+    : findLastOccurrence(sinceTime, endMs);
+  const startMs = Math.max(sinceMs, latestEntry?.endMs ?? 0);
   const title =
     response.actionId === REPEAT_ACTION_ID ? (latestEntry?.title ?? '') : response.replyText.trim();
 
@@ -65,7 +70,8 @@ export function resolveResponse(
 
   return {
     values: isValid ? { title, categoryId, startMs, endMs, notes: '', highImpact: false } : null,
-    editorParams: { intervalMin, title, startMs, endMs },
+    // The router decodes a parameter once more than it encodes it.
+    editorParams: { intervalMin, title: title.replaceAll('%', '%25'), startMs, endMs },
   };
 }
 

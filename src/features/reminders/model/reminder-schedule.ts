@@ -38,25 +38,29 @@ export function calculateReminderTimes(settings: ReminderSettings, nowMs: number
   const todayIndex = getWeekdayIndex(toLocalDate(nowMs));
   const nowMin = toMinuteOfDay(toClockTime(nowMs));
   // Each value is in clock minutes from the start of today.
-  const upcomingMinutes = new Set<number>();
+  const offsetsMin = new Set<number>();
 
   for (const weekdayIndex of settings.activeWeekdays) {
     const activeFromMin =
       (weekdayIndex - todayIndex - 7) * MINUTES_PER_DAY + toMinuteOfDay(settings.activeFrom);
-    for (let count = 1; count <= countRemindersPerDay(settings); count += 1) {
-      let minutes = activeFromMin + count * settings.intervalMin;
-      while (minutes <= nowMin) minutes += MINUTES_PER_WEEK;
-      upcomingMinutes.add(minutes);
+    for (
+      let reminderNumber = 1;
+      reminderNumber <= countRemindersPerDay(settings);
+      reminderNumber += 1
+    ) {
+      let offsetMin = activeFromMin + reminderNumber * settings.intervalMin;
+      while (offsetMin <= nowMin) offsetMin += MINUTES_PER_WEEK;
+      offsetsMin.add(offsetMin);
     }
   }
 
-  return [...upcomingMinutes]
+  return [...offsetsMin]
     .sort((first, second) => first - second)
-    .map((minutes) => {
-      const dayOffset = Math.floor(minutes / MINUTES_PER_DAY);
+    .map((offsetMin) => {
+      const dayOffset = Math.floor(offsetMin / MINUTES_PER_DAY);
       return {
         weekdayIndex: (todayIndex + dayOffset) % 7,
-        clockTime: fromMinuteOfDay(minutes),
+        clockTime: fromMinuteOfDay(offsetMin),
         dayOffset,
       };
     });

@@ -25,7 +25,7 @@ type SchedulerServices = Pick<Services, 'notifications' | 'diagnosticLog' | 'dev
 export function createReminderScheduler(
   store: AppStore,
   { notifications, diagnosticLog, device }: SchedulerServices,
-  onFailure: () => void,
+  showMessage: (message: string) => void,
 ): ReminderScheduler {
   const status = createStore<SchedulerStatus>(() => ({
     isPermissionDenied: false,
@@ -47,15 +47,23 @@ export function createReminderScheduler(
 
   async function checkPermissions(): Promise<void> {
     const { enabled } = store.getState().reminders;
-    const getPermission =
-      enabled && shouldPrompt ? notifications.requestPermission : notifications.hasPermission;
+    const isPrompting = enabled && shouldPrompt;
     shouldPrompt = false;
-    const hasPermission = await getPermission();
+    if (isPrompting) await notifications.requestPermission();
+
+    const permission = await notifications.getPermission();
+    // Android can still prompt after a first refusal, which counts as a denial all the same.
+    const wasRefused = enabled || status.getState().isPermissionDenied;
+    const isPermissionDenied = permission === 'blocked' || (permission === 'askable' && wasRefused);
     status.setState({
-      isPermissionDenied: !hasPermission && (enabled || status.getState().isPermissionDenied),
+      isPermissionDenied,
       isExactTimingAllowed: await notifications.isExactTimingAllowed(),
     });
-    if (enabled && !hasPermission) store.updateReminders({ enabled: false });
+    if (!enabled || !isPermissionDenied) return;
+
+    store.updateReminders({ enabled: false });
+    if (!isPrompting)
+      showMessage('Reminders are off, because notifications are no longer allowed.');
   }
 
   async function replaceSchedule(): Promise<void> {
@@ -76,7 +84,7 @@ export function createReminderScheduler(
     diagnosticLog.recordEvent('Scheduling reminders failed', error);
     if (store.getState().reminders.enabled) {
       store.updateReminders({ enabled: false, scheduledIds: [] });
-      onFailure();
+      showMessage("Couldn't set reminders.");
     }
     await notifications.cancelAllScheduled().catch((cancelError: unknown) => {
       diagnosticLog.recordEvent('Cancelling a partial schedule failed', cancelError);
