@@ -61,8 +61,8 @@ export function createAppStore(
     changes.set(PREFERENCES_KEY, JSON.stringify(toStoredPreferences(preferences)));
     storage.commitChanges(changes);
     repository = createRepository(storage, diagnosticLog, defaultPreferences);
-    storage.scrubReplicas();
     diagnosticLog.clearEvents();
+    storage.scrubReplicas();
   }
 
   function repairStorage(): void {

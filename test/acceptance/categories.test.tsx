@@ -69,6 +69,7 @@ test('deleting a category moves its entries to the chosen one', async () => {
   await pressButton('Delete category');
 
   await pressButton('Rest');
+  await pressButton('Move and delete');
 
   expect(listLabels('button', /^Draft report, Rest/)).toHaveLength(3);
 });
@@ -80,6 +81,7 @@ test('a draft in a deleted category follows to the move target', async () => {
   await pressButton(/^Guitar/);
   await pressButton('Delete category');
   await pressButton('Rest');
+  await pressButton('Move and delete');
 
   await pressButton('Close');
 

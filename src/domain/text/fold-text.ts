@@ -1,10 +1,22 @@
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
-const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const FOLDED_PATTERN = /[\u0300-\u036fłøđıßς‘’]/g;
+/** Characters that Unicode does not decompose, and the apostrophes that phone keyboards insert. */
+const REPLACEMENTS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+};
 
 /** Removes case and accents, so that `cafe` matches `Café`. */
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
-  // The lower case of Σ depends on its position in the word.
-  return lowerCaseText.normalize('NFD').replace(COMBINING_ACCENT_PATTERN, '').replaceAll('ς', 'σ');
+  return lowerCaseText
+    .normalize('NFD')
+    .replace(FOLDED_PATTERN, (character) => REPLACEMENTS[character] ?? '');
 }

@@ -29,8 +29,10 @@ export function ExportFooter({ job, entries }: ExportFooterProps): ReactNode {
 
   async function exportEntries(): Promise<void> {
     const content = { job, entries, getCategory, formatter };
-    const isShared = await createAndShare(job.format, () => createExportFile(content, services));
-    if (!isShared) showToast({ message: "Couldn't create the file. Try a shorter range." });
+    const isSuccessful = await createAndShare(job.format, () =>
+      createExportFile(content, services),
+    );
+    if (!isSuccessful) showToast({ message: "Couldn't create the file. Try a shorter range." });
   }
 
   return (

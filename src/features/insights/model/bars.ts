@@ -51,7 +51,8 @@ export function calculateBars(
 
 /** Returns the top of the value axis in minutes, such that its half is a round number of hours. */
 export function getAxisMaximum(bars: readonly Bar[]): number {
-  const halfHours = Math.max(1, ...bars.map((bar) => bar.totals.durationMin / 120));
-  const stepHours = Math.max(1, 10 ** Math.floor(Math.log10(halfHours)) / 2);
-  return Math.ceil(halfHours / stepHours) * stepHours * 120;
+  const highestHours = Math.max(...bars.map((bar) => bar.totals.durationMin)) / 60;
+  const midpointHours = Math.max(1, highestHours / 2);
+  const stepHours = Math.max(1, 10 ** Math.floor(Math.log10(midpointHours)) / 5);
+  return 2 * Math.ceil(midpointHours / stepHours) * stepHours * 60;
 }
