@@ -13,18 +13,19 @@ export const textArbitrary = fc.oneof(
 
 const nameArbitrary = textArbitrary.map((text) => text.trim().normalize('NFC')).filter(Boolean);
 
-/** Starts in the eight hours around the clock change of 25 October 2026 in Berlin. */
+/** Starts in the eight hours around either clock change of 2026 in Berlin. */
 const entryArbitrary = fc
   .record({
     title: nameArbitrary,
     notes: textArbitrary,
     categoryId: fc.constantFrom('work', 'rest', 'guitar'),
     highImpact: fc.boolean(),
+    earliestStartAt: fc.constantFrom('2026-03-28T21:00Z', '2026-10-24T21:00Z'),
     startMin: fc.nat(480),
     durationMin: fc.oneof(fc.integer({ min: 1, max: 90 }), fc.integer({ min: 1, max: 1440 })),
   })
-  .map(({ startMin, durationMin, ...fields }) => {
-    const startMs = Date.parse('2026-10-24T21:00Z') + startMin * MINUTE_MS;
+  .map(({ earliestStartAt, startMin, durationMin, ...fields }) => {
+    const startMs = Date.parse(earliestStartAt) + startMin * MINUTE_MS;
     return createEntry(
       crypto.randomUUID(),
       { ...fields, startMs, endMs: startMs + durationMin * MINUTE_MS },

@@ -36,6 +36,7 @@ export type ImportPlan = {
   /** Entries that are already stored. */
   duplicateCount: number;
   addedCategoryCount: number;
+  skippedCategoryCount: number;
   skippedRows: SkippedRow[];
   /** Rows whose notes are cut to the length limit. */
   truncatedRowNumbers: number[];

@@ -109,6 +109,7 @@ function PlanCounts({ plan }: { plan: ImportPlan }): ReactNode {
     { label: 'New categories', count: plan.addedCategoryCount },
     { label: 'Already in your log', count: plan.duplicateCount },
     { label: "Can't be used", count: plan.skippedRows.length },
+    { label: 'Damaged categories', count: plan.skippedCategoryCount },
   ].filter(({ count }) => count > 0);
 
   return (

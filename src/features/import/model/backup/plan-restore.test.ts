@@ -124,3 +124,9 @@ test.each([
 ])('refuses %s', async (_description, text, expectedMessage) => {
   await expect(importText(text)).rejects.toThrow(expectedMessage);
 });
+
+test('an invalid category is reported', async () => {
+  expect(
+    (await restoreInto({}, { categories: [{ id: 'invalid' }] })).plan.skippedCategoryCount,
+  ).toBe(1);
+});

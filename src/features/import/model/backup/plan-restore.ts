@@ -1,6 +1,7 @@
 import { parseCategory, type Category } from '@/domain/categories/category';
 import { parseEntry, type Entry } from '@/domain/entries/entry';
 import { forEachInSlices, type ProgressReporter } from '@/domain/process-in-slices';
+import { CATEGORIES_KEY } from '@/store/storage-keys';
 
 import {
   findDateRange,
@@ -22,6 +23,7 @@ export async function planRestore(
   const { preferences, reminders, invalidValues, ...backup } = parseBackup(text);
   const { backupEntries, skippedRows } = await parseEntries(backup.entries, reportProgress);
   const backupCategories = backup.categories.flatMap((record) => parseCategory(record) ?? []);
+  const invalidCategories = backup.categories.filter((record) => !parseCategory(record));
 
   const isLogEmpty = stored.entries.length === 0;
   const candidates = isLogEmpty
@@ -47,13 +49,20 @@ export async function planRestore(
     otherData: {
       categories,
       removedCategoryIds: listIdsMissingFrom(categories, stored.categories),
-      invalidValues,
+      invalidValues: [
+        ...invalidValues,
+        ...invalidCategories.map((record) => ({
+          key: CATEGORIES_KEY,
+          text: JSON.stringify(record),
+        })),
+      ],
       ...(isLogEmpty && { preferences, reminders }),
     },
     dateRange: findDateRange(backupEntries),
     updatedCount: entries.filter((entry) => storedEntriesById.has(entry.id)).length,
     duplicateCount: backupEntries.length - entries.length,
     addedCategoryCount: listIdsMissingFrom(stored.categories, categories).length,
+    skippedCategoryCount: invalidCategories.length,
     skippedRows,
     truncatedRowNumbers: [],
   };

@@ -17,10 +17,15 @@ function parseClockDuration(text: string): number {
 /** Returns null without a readable duration. A bare number counts only if its header has a unit. */
 export function readDurationMin(cells: readonly string[], columns: Columns): number | null {
   const hoursText = getCell(cells, columns, 'durationHours');
-  const durationMin = [
-    parseDecimal(getCell(cells, columns, 'durationMinutes').replace(THOUSANDS_PATTERN, '1')),
-    parseClockDuration(getCell(cells, columns, 'duration') || hoursText),
-    parseDecimal(hoursText) * 60,
-  ].find(Number.isFinite);
+  const hourCount = parseDecimal(hoursText);
+  const minuteCount = parseDecimal(
+    getCell(cells, columns, 'durationMinutes').replace(THOUSANDS_PATTERN, '1'),
+  );
+  // Whole hours beside fewer than 60 minutes are two parts of one duration.
+  if (Number.isInteger(hourCount) && minuteCount < 60)
+    return Math.round(hourCount * 60 + minuteCount);
+
+  const clockDurationMin = parseClockDuration(getCell(cells, columns, 'duration') || hoursText);
+  const durationMin = [minuteCount, clockDurationMin, hourCount * 60].find(Number.isFinite);
   return durationMin === undefined ? null : Math.round(durationMin);
 }

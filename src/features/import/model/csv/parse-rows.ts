@@ -6,7 +6,7 @@ import { ImportError } from '../import-errors';
 
 const CHUNK_LENGTH = 64 * 1024;
 
-export type TableRow = { rowNumber: number; cells: string[] };
+export type TableRow = { rowNumber: number; cells: string[]; hasStrayQuote?: boolean };
 
 /** A `newline` of LF also reads CRLF, so that one file can mix the two. */
 export type Dialect = { delimiter: string; newline: '\n' | '\r' };
@@ -29,15 +29,16 @@ export async function parseRows(
     const rows = parseChunk(text, chunkOffset, dialect);
     for (const { data: cells, errors, meta } of rows) {
       rowNumber += 1;
-      // The rows after it would merge into one cell, so skipping only this row would lose them.
-      if (errors.length > 0) {
+      const hasStrayQuote = errors.length > 0;
+      // Later rows have merged into one cell, so skipping only this row would lose them.
+      if (hasStrayQuote && cells.some((cell) => cell.includes(dialect.newline))) {
         throw new ImportError(`Row ${rowNumber} has a quotation mark that isn't closed properly.`);
       }
       nextRowOffset = chunkOffset + meta.cursor;
       // The CR of a CRLF stays in the last cell, unless that cell is quoted.
       const isLastCellQuoted = /"\r?\n?$/.test(text.substring(nextRowOffset - 3, nextRowOffset));
       if (!isLastCellQuoted) cells.push((cells.pop() ?? '').replace(/\r$/, ''));
-      visitRow({ rowNumber, cells });
+      visitRow({ rowNumber, cells, hasStrayQuote });
     }
     if (rows.length === 0) return;
   }

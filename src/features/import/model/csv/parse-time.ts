@@ -3,7 +3,7 @@ import { addDays, combineDateAndTime, type LocalDate } from '@/domain/time/local
 import { DAY_MS, MINUTE_MS } from '@/domain/time/time-range';
 
 /** Matches where the time begins in a cell that can start with a date. */
-const TIME_START_PATTERN = /(?:^|[\s,]+|T)(?=\d{1,2}(?::\d|\s*[ap]\.?m\b))/i;
+const TIME_START_PATTERN = /(?:^|[\s,]+(?:at\s+)?|T)(?=\d{1,2}(?::\d|\s*[ap]\.?m\b))/i;
 const TIME_PATTERN =
   /^(\d{1,2})(?::([0-5]?\d)(?::([0-5]?\d)(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(.*)$/i;
 const OFFSET_PATTERN = /^(?:Z|UTC|GMT)?(?:([+-])([01]?\d)(?::?([0-5]\d))?)?$/i;

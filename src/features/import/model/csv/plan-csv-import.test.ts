@@ -67,3 +67,14 @@ test('a project beyond the limit of 50 categories is left for the user to assign
     true,
   ]);
 });
+
+test('moving one entry of a long-named project does not redirect the project', async () => {
+  const store = openStore();
+  const { plan } = await importText(
+    buildCsv({ project: LONG_PREFIX }, { project: LONG_PREFIX, title: 'Moved' }),
+    { store },
+  );
+  store.saveEntry({ ...plan.entries[1], categoryId: 'personal' });
+
+  expect((await importText(buildCsv({ project: LONG_PREFIX }), { store })).entries).toEqual([]);
+});

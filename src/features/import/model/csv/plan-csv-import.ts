@@ -59,6 +59,7 @@ export async function planCsvImport(text: string, context: ImportContext): Promi
     updatedCount: 0,
     duplicateCount: records.length - entries.length,
     addedCategoryCount: categories.length - stored.categories.length,
+    skippedCategoryCount: 0,
     skippedRows,
     truncatedRowNumbers,
   };

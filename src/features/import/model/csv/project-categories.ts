@@ -3,9 +3,13 @@ import {
   MAX_CATEGORY_NAME_LENGTH,
   type Category,
 } from '@/domain/categories/category';
-import { findCategoryByName, toCategoryNameKey } from '@/domain/categories/category-queries';
+import {
+  createCategoryLookup,
+  findCategoryByName,
+  toCategoryNameKey,
+} from '@/domain/categories/category-queries';
 import { createCategory } from '@/domain/categories/create-category';
-import { fitsCodePoints, truncateText } from '@/domain/text/code-points';
+import { truncateText } from '@/domain/text/code-points';
 import type { Snapshot } from '@/store/snapshot';
 
 import { UNASSIGNED_CATEGORY_ID } from '../import-plan';
@@ -47,19 +51,27 @@ export function createProjectCategories(
 /** A shortened name can stand for several projects, so those are recognized by entries' notes. */
 function indexStoredProjects({ categories, entries }: Snapshot): Map<string, string> {
   const idsByNameKey = new Map(categories.map(({ id, name }) => [toCategoryNameKey(name), id]));
+  const getCategory = createCategoryLookup(categories);
   for (const { notes, categoryId } of entries) {
     const projectName = findProjectInNotes(notes);
-    if (projectName && !fitsCodePoints(projectName, MAX_CATEGORY_NAME_LENGTH)) {
+    if (projectName && isShortenedFrom(getCategory(categoryId).name, projectName)) {
       idsByNameKey.set(toCategoryNameKey(projectName), categoryId);
     }
   }
   return idsByNameKey;
 }
 
+function isShortenedFrom(categoryName: string, projectName: string): boolean {
+  const prefix = /^(.+)…( \d+)?$/.exec(categoryName)?.[1];
+  return (
+    prefix !== undefined && toCategoryNameKey(projectName).startsWith(toCategoryNameKey(prefix))
+  );
+}
+
 function createUniqueName(projectName: string, categories: readonly Category[]): string {
   let name = truncateText(projectName, MAX_CATEGORY_NAME_LENGTH);
-  for (let number = 2; findCategoryByName(categories, name); number += 1) {
-    const suffix = ` ${number}`;
+  for (let suffixNumber = 2; findCategoryByName(categories, name); suffixNumber += 1) {
+    const suffix = ` ${suffixNumber}`;
     name = truncateText(projectName, MAX_CATEGORY_NAME_LENGTH - suffix.length) + suffix;
   }
   return name;

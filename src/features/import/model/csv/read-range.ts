@@ -9,6 +9,10 @@ import { readDurationMin } from './parse-duration';
 import { parseTime, splitDateAndTime, toRoundedTimeMs, type TimeOfDay } from './parse-time';
 
 const MAX_QUOTED_LENGTH = 40;
+/** A spreadsheet can write a bare time with its zero date. */
+const ZERO_DATE_PATTERN = /\b(1899|1900|1904|1970)\b/;
+/** A duration can exclude breaks, so it may differ this much from the time between start and end. */
+const MAX_BREAK_MIN = 180;
 const EDGE_FIELDS = {
   start: { date: 'startDate', time: 'startTime' },
   end: { date: 'endDate', time: 'endTime' },
@@ -28,8 +32,10 @@ export function readEdgeTexts(
 
   const timeCellText = getCell(cells, columns, fields.time);
   const timeCell = splitDateAndTime(timeCellText);
+  const hasOwnDate =
+    timeCell.timeText && timeCell.dateText && !ZERO_DATE_PATTERN.test(timeCell.dateText);
   return {
-    dateText: dateCell.dateText || timeCell.dateText,
+    dateText: hasOwnDate ? timeCell.dateText : dateCell.dateText,
     timeText: timeCell.timeText || timeCellText,
   };
 }
@@ -48,7 +54,12 @@ export function readRange(
   const durationMin = readDurationMin(cells, columns);
   const rangeByDuration =
     durationMin === null ? null : { startMs, endMs: startMs + durationMin * MINUTE_MS };
-  if (end.timeText === '' && rangeByDuration) return rangeByDuration;
+  if (end.timeText === '' && rangeByDuration) {
+    // A spreadsheet can write a bare date as its midnight.
+    if (!columns.startTime && startTime.minuteOfDay === 0)
+      throw new RowError('It has no start time.');
+    return rangeByDuration;
+  }
 
   const endTime = requireValue(parseTime(end.timeText), 'end time', end.timeText);
   const endDate = end.dateText
@@ -58,10 +69,12 @@ export function readRange(
   if (!rangeByDuration) return range;
 
   const resolvedRange = resolveRepeatedHour(range, rangeByDuration.endMs - startMs);
-  // Hours can be rounded or exclude breaks, so only a duration in minutes overrides the end time.
-  const durationDecides =
-    !end.dateText && columns.durationMinutes && getDurationMin(resolvedRange) !== durationMin;
-  return durationDecides ? rangeByDuration : resolvedRange;
+  const mismatchMin = Math.abs(getDurationMin(resolvedRange) - getDurationMin(rangeByDuration));
+  if (end.dateText || mismatchMin === 0) return resolvedRange;
+  // This app's column is exact, also when the file was written in a zone with other clock changes.
+  if (columns.durationMinutes?.alias === 'durationminutes') return rangeByDuration;
+  if (mismatchMin > MAX_BREAK_MIN) throw new RowError('Its end and its duration disagree.');
+  return resolvedRange;
 }
 
 function requireValue<Value>(value: Value | null | undefined, label: string, text: string): Value {

@@ -43,9 +43,10 @@ export async function readRecords(
 
   const records: CsvRecord[] = [];
   const skippedRows: SkippedRow[] = [];
-  function addRow({ rowNumber, cells }: TableRow): void {
+  function addRow(row: TableRow): void {
+    const { rowNumber, cells } = row;
     try {
-      checkCellCount(cells, columnCount);
+      checkCellCount(row, columnCount);
       const range = readRange(cells, columns, datesByText);
       checkRange(range, nowMs);
       records.push({ rowNumber, ...range, ...readTextFields(cells, columns) });
@@ -59,7 +60,9 @@ export async function readRecords(
   return { records, skippedRows };
 }
 
-function checkCellCount(cells: readonly string[], columnCount: number): void {
+function checkCellCount({ cells, hasStrayQuote }: TableRow, columnCount: number): void {
+  if (hasStrayQuote && cells.length !== columnCount)
+    throw new RowError("It has a quotation mark that isn't closed properly.");
   if (cells.slice(columnCount).some((cell) => cell.trim() !== '')) {
     throw new RowError('It has more columns than the header.');
   }

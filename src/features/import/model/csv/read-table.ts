@@ -34,7 +34,7 @@ export async function readTable(text: string, reportProgress: ProgressReporter):
     if (cells.every((cell, index) => cell === header.cells[index])) isInSummary = false;
     else if (isSummaryHeader(cells)) isInSummary = true;
     else if (!isInSummary)
-      rows.push(isPadded ? { rowNumber, cells: cells.map((cell) => cell.trim()) } : row);
+      rows.push(isPadded ? { ...row, cells: cells.map((cell) => cell.trim()) } : row);
   }
 
   // A typed file can have a space after each delimiter, which would hide an opening quotation mark.

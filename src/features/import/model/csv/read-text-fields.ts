@@ -8,6 +8,7 @@ import { getCell, getRawCell, type Columns } from './columns';
 
 const TRUE_PATTERN = /^(yes|y|true|1|x)$/i;
 const FALSE_PATTERN = /^(no|n|false|0|)$/i;
+const ACTIVITY_ALIASES = ['activityname', 'activitytype'];
 const PROJECT_LINE_PATTERN = /^Project: (.+)$/m;
 
 export type TextFields = {
@@ -63,7 +64,9 @@ function readFullTexts(
   // Simple Time Tracker lists several categories. It and aTimeLogger name only an activity.
   const firstCategory =
     columns.category?.alias === 'categories' ? category.split(',')[0] : category;
-  const activity = columns.title?.alias.startsWith('activity') ? title.normalize('NFC') : '';
+  const activity = ACTIVITY_ALIASES.includes(columns.title?.alias ?? '')
+    ? title.normalize('NFC')
+    : '';
   return {
     title: joinLines(title),
     projectName: joinLines(firstCategory?.trim() || activity),

@@ -10,6 +10,14 @@ const ROW = '2026-01-20,15:30,17:00,"Review, part 2"';
 
 test.each([
   ['semicolons', 'date;start;end;title\n2026-01-20;15:30;17:00;Review, part 2'],
+  [
+    'hours and minutes in two columns',
+    'date;start;hours;minutes;title\n2026-01-20;15:30;1;30;Review, part 2',
+  ],
+  [
+    'a date beside a full timestamp',
+    'date;start;duration;title\n2026-01-21;Jan 20, 2026 at 3:30 PM;1:30;Review, part 2',
+  ],
   ['tabs', 'date\tstart\tend\ttitle\n2026-01-20\t15:30\t17:00\tReview, part 2'],
   ['spaces after commas', 'date, start, end, title\n2026-01-20, 15:30, 17:00, "Review, part 2"'],
   [
@@ -86,4 +94,20 @@ test.each([
   ['over 500,000 rows', `${HEADER}\n${'a\n'.repeat(500_001)}`, 'over 500,000 rows'],
 ])('refuses a file with %s', async (_description, text, expectedMessage) => {
   await expect(importText(text)).rejects.toThrow(expectedMessage);
+});
+
+test.each([
+  [
+    'date,start,end,duration,title\n2026-01-20,9:00,5:00,8:00,Title',
+    'Its end and its duration disagree.',
+  ],
+  ['date,hours,title\n2026-01-20 00:00:00,2,Title', 'It has no start time.'],
+])('does not guess the times in %j', async (text, reason) => {
+  expect((await importText(text)).plan.skippedRows).toEqual([{ rowNumber: 2, reason }]);
+});
+
+test('keeps unescaped quotation marks inside a quoted cell', async () => {
+  const { entries } = await importText(`${HEADER}\n2026-01-20,10:00,11:00,"Read "Dune" again"\n`);
+
+  expect(entries).toMatchObject([{ title: 'Read "Dune" again' }]);
 });
