@@ -49,7 +49,7 @@ const NATIVE_MODULES = [
   'react-native-mmkv',
 ].map((name) => ({ name, message: 'Only src/platform may import this module; use a service.' }));
 
-const BARREL_MODULES = ['date-fns', 'lucide-react-native'].map((name) => ({
+const BARREL_MODULES = ['lucide-react-native', '@expo-google-fonts/inter'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import the single module: Metro bundles the whole barrel.',

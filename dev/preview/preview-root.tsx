@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AppRoot } from '@/shell/app-root';
 import { ThemeContext, useSystemTheme } from '@/ui/theme';
@@ -8,6 +9,8 @@ import { emulateFontScale } from './font-scale';
 import { createPreviewServices } from './preview-services';
 import { ReminderControls } from './reminder-controls';
 import { emulateTouchArbitration } from './touch-arbitration';
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const searchParams = new URLSearchParams(window.location.search);
 const services = createPreviewServices(searchParams.get('scenario'));
@@ -22,7 +25,9 @@ export function PreviewRoot(): ReactNode {
     <ThemeContext value={useSystemTheme()}>
       <AppRoot services={services} />
       <DialogHost dialogs={services.dialogs} />
-      <ReminderControls notifications={services.notifications} />
+      <SafeAreaInsetsContext value={NO_INSETS}>
+        <ReminderControls notifications={services.notifications} />
+      </SafeAreaInsetsContext>
     </ThemeContext>
   );
 }

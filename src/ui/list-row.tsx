@@ -44,7 +44,7 @@ export function ListRow({
           )}
         </View>
         {value !== undefined && (
-          <Text variant="label" weight="regular" color="textSecondary">
+          <Text variant="label" weight="regular" color="textSecondary" style={styles.value}>
             {value}
           </Text>
         )}
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   // With flexShrink too, Yoga would give the labels a basis of 0 and never wrap the row.
   labels: { maxWidth: '100%', flexGrow: 1, paddingVertical: 6 },
+  value: { paddingVertical: 4 },
   labelsWithDescription: { flexBasis: 120 },
 });

@@ -33,7 +33,7 @@ export function Screen({
   const paddingBottom = presentation === 'tab' ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, { paddingTop, paddingBottom }]}>
+    <View aria-hidden={!isFocused} style={[styles.screen, { paddingTop, paddingBottom }]}>
       <View style={styles.content}>
         {children}
         <KeyboardStickyView

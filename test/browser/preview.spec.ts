@@ -72,3 +72,14 @@ test('the app requests nothing but its own static files', async ({ page, baseURL
     requests.filter((request) => !/^GET \/([^?]+\.(js|ttf|wasm|png))?$/.test(request)),
   ).toEqual([]);
 });
+
+test("the preview's controls deliver a reminder", async ({ page }) => {
+  await page.setViewportSize({ width: 900, height: 844 });
+  await openPreview(page, { now: '15:00', data: { reminders: { enabled: true } } });
+  await getButton(page, 'Reminder controls').tap();
+
+  await page.getByLabel('Reply', { exact: true }).fill('Team retro');
+  await getButton(page, 'Send reply').tap();
+
+  await expect(getButton(page, /^Team retro, Work, .*, 1 h$/)).toBeVisible();
+});

@@ -9,7 +9,7 @@ import { AXIS_PADDING, COVERED_HEIGHT } from './axis-metrics';
 import type { AxisViewport } from './use-axis-viewport';
 
 /** Points that stay visible below the current time or below the start of a saved entry. */
-const BOTTOM_CLEARANCE = 56;
+const BOTTOM_CLEARANCE = 40;
 
 /** Scrolls to the requested time, else to now on today, else to the day's first entry. */
 export function useOpeningScroll(
