@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 
 import { toLocalDate } from '@/domain/time/local-date';
 import { useNowMs } from '@/services/use-clock';
@@ -66,8 +66,6 @@ const InsightsCards = memo(function InsightsCards({
   changeText,
 }: InsightsCardsProps): ReactNode {
   const router = useRouter();
-  // Each chart creates a canvas, so the two that start off screen wait for the first frame.
-  const showsLowerCharts = useDeferredValue(true, false);
 
   function openEntryList(filter: { categoryId: string } | { highImpact: 'true' }): void {
     router.navigate({
@@ -87,15 +85,12 @@ const InsightsCards = memo(function InsightsCards({
         changeText={changeText}
         onOpenHighImpact={() => openEntryList({ highImpact: 'true' })}
       />
-      {showsLowerCharts && (
-        <>
-          <BarChartCard
-            series={insights.barSeries}
-            focusedDate={period.kind === 'day' ? period.from : null}
-          />
-          <HourHeatCard minutesByHour={insights.minutesByHour} />
-        </>
-      )}
+
+      <BarChartCard
+        series={insights.barSeries}
+        focusedDate={period.kind === 'day' ? period.from : null}
+      />
+      <HourHeatCard minutesByHour={insights.minutesByHour} />
     </>
   );
 });

@@ -2,6 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CartesianChart, StackedBar } from 'victory-native';
 
+import { DeferredChart } from './deferred-chart';
+
 const MAX_COLUMN_WIDTH = 32;
 const CORNER_RADIUS = 5;
 /** Labels and grid lines are views, so that they follow the text size and the app's font. */
@@ -32,38 +34,40 @@ export const ColumnChart = memo(function ColumnChart({
 
   return (
     <View style={styles.chart}>
-      <CartesianChart
-        data={data}
-        xKey="x"
-        yKeys={stackKeys}
-        domain={{ x: [-0.5, columns.length - 0.5], y: [0, 1] }}
-        xAxis={HIDDEN_X_AXIS}
-        yAxis={HIDDEN_Y_AXIS}
-      >
-        {({ points, chartBounds }) => (
-          <StackedBar
-            chartBounds={chartBounds}
-            points={stackKeys.map((key) => points[key] ?? [])}
-            barWidth={Math.min(
-              MAX_COLUMN_WIDTH,
-              ((chartBounds.right - chartBounds.left) / columns.length) * widthRatio,
-            )}
-            barOptions={({ datumIndex, seriesIndex, isTop }) => {
-              const topRadius = isTop ? CORNER_RADIUS : 0;
-              const bottomRadius = roundsBottom ? CORNER_RADIUS : 0;
-              return {
-                color: getColor(datumIndex, seriesIndex),
-                roundedCorners: {
-                  topLeft: topRadius,
-                  topRight: topRadius,
-                  bottomLeft: bottomRadius,
-                  bottomRight: bottomRadius,
-                },
-              };
-            }}
-          />
-        )}
-      </CartesianChart>
+      <DeferredChart>
+        <CartesianChart
+          data={data}
+          xKey="x"
+          yKeys={stackKeys}
+          domain={{ x: [-0.5, columns.length - 0.5], y: [0, 1] }}
+          xAxis={HIDDEN_X_AXIS}
+          yAxis={HIDDEN_Y_AXIS}
+        >
+          {({ points, chartBounds }) => (
+            <StackedBar
+              chartBounds={chartBounds}
+              points={stackKeys.map((key) => points[key] ?? [])}
+              barWidth={Math.min(
+                MAX_COLUMN_WIDTH,
+                ((chartBounds.right - chartBounds.left) / columns.length) * widthRatio,
+              )}
+              barOptions={({ datumIndex, seriesIndex, isTop }) => {
+                const topRadius = isTop ? CORNER_RADIUS : 0;
+                const bottomRadius = roundsBottom ? CORNER_RADIUS : 0;
+                return {
+                  color: getColor(datumIndex, seriesIndex),
+                  roundedCorners: {
+                    topLeft: topRadius,
+                    topRight: topRadius,
+                    bottomLeft: bottomRadius,
+                    bottomRight: bottomRadius,
+                  },
+                };
+              }}
+            />
+          )}
+        </CartesianChart>
+      </DeferredChart>
     </View>
   );
 });

@@ -9,6 +9,8 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
+import { DeferredChart } from './deferred-chart';
+
 const DIAMETER = 200;
 const RADIUS = DIAMETER / 2;
 const INNER_RADIUS = 77;
@@ -55,16 +57,18 @@ export function DonutChart({ totals, onSelect }: DonutChartProps): ReactNode {
       aria-label={`Time by category, ${total} in total: ${slices.map(({ label }) => label).join(', ')}`}
       style={styles.donut}
     >
-      <PolarChart data={slices} labelKey="label" valueKey="durationMin" colorKey="color">
-        <Pie.Chart innerRadius={INNER_RADIUS} startAngle={-90}>
-          {() => (
-            <>
-              <Pie.Slice />
-              <Pie.SliceAngularInset angularInset={angularInset} />
-            </>
-          )}
-        </Pie.Chart>
-      </PolarChart>
+      <DeferredChart>
+        <PolarChart data={slices} labelKey="label" valueKey="durationMin" colorKey="color">
+          <Pie.Chart innerRadius={INNER_RADIUS} startAngle={-90}>
+            {() => (
+              <>
+                <Pie.Slice />
+                <Pie.SliceAngularInset angularInset={angularInset} />
+              </>
+            )}
+          </Pie.Chart>
+        </PolarChart>
+      </DeferredChart>
       <View style={styles.center}>
         <Text variant="footnote" color="textSecondary" isCompact>
           Total time
