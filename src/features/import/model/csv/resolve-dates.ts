@@ -11,6 +11,7 @@ export function resolveDates(
   dateTexts: Set<string>,
   chosenOrder?: DateOrder,
 ): Map<string, LocalDate | null> {
+  checkYearPosition([...dateTexts].filter(Boolean));
   const readings = [...dateTexts].map((text) => ({
     text,
     dayFirst: parseDate(text, 'dayFirst'),
@@ -18,6 +19,18 @@ export function resolveDates(
   }));
   const dateOrder = chosenOrder ?? detectDateOrder(readings);
   return new Map(readings.map((reading) => [reading.text, reading[dateOrder]]));
+}
+
+/** A two-digit year is read as the last part. If the first part varies less, that is the year. */
+function checkYearPosition(dateTexts: readonly string[]): void {
+  if (!dateTexts.every((text) => /^\d\d[/.]\d\d[/.]\d\d$/.test(text))) return;
+  const firstParts = new Set(dateTexts.map((text) => text.slice(0, 2)));
+  const lastParts = new Set(dateTexts.map((text) => text.slice(-2)));
+  if (firstParts.size < lastParts.size) {
+    throw new ImportError(
+      `Dates like “${dateTexts[0]}” don't show which part is the year. Write the year with four digits.`,
+    );
+  }
 }
 
 function detectDateOrder(readings: readonly Reading[]): DateOrder {

@@ -79,6 +79,11 @@ test.each([
 });
 
 test.each([
+  [
+    'a two-digit year first',
+    `${HEADER}\n26/07/20,10:00,11:00,A\n26/07/21,10:00,11:00,B`,
+    'which part is the year',
+  ],
   ['no text', '', 'This file is empty.'],
   ['no usable columns', 'name,price\nTea,3', 'no usable columns'],
   [
