@@ -20,6 +20,7 @@ import { useCompactFontScale } from '@/ui/use-compact-font-scale';
 
 /** "Wednesday" fits beside the buttons from this window width. */
 const MIN_WIDTH_FOR_LONG_NAMES = 360;
+const MIN_WIDTH_FOR_CHEVRON = 270;
 
 type TimelineHeaderProps = {
   date: LocalDate;
@@ -58,7 +59,9 @@ export function TimelineHeader({ date, today, onSelectDate }: TimelineHeaderProp
           >
             {formatDate(date, { month: nameWidth, year: true })}
           </Text>
-          <Icon icon={ChevronDown} size={16} color="textSecondary" />
+          {availableWidth >= MIN_WIDTH_FOR_CHEVRON && (
+            <Icon icon={ChevronDown} size={16} color="textSecondary" />
+          )}
         </View>
       </PickerButton>
       <IconButton icon={Search} aria-label="Search" onPress={() => router.navigate('/search')} />
