@@ -21,9 +21,9 @@ export function readDurationMin(cells: readonly string[], columns: Columns): num
   const minuteCount = parseDecimal(
     getCell(cells, columns, 'durationMinutes').replace(THOUSANDS_PATTERN, '1'),
   );
-  // Whole hours beside fewer than 60 minutes are two parts of one duration.
-  if (Number.isInteger(hourCount) && minuteCount < 60)
-    return Math.round(hourCount * 60 + minuteCount);
+  // Whole hours beside a plain "Minutes" column of under 60 are two parts of one duration.
+  const isMinutePart = columns.durationMinutes?.alias === 'minutes' && minuteCount < 60;
+  if (isMinutePart && Number.isInteger(hourCount)) return Math.round(hourCount * 60 + minuteCount);
 
   const clockDurationMin = parseClockDuration(getCell(cells, columns, 'duration') || hoursText);
   const durationMin = [minuteCount, clockDurationMin, hourCount * 60].find(Number.isFinite);

@@ -116,3 +116,9 @@ test('keeps unescaped quotation marks inside a quoted cell', async () => {
 
   expect(entries).toMatchObject([{ title: 'Read "Dune" again' }]);
 });
+
+test('a rounded hours column beside duration_minutes is not added to it', async () => {
+  const text = 'date,start,end,duration_minutes,title,hours\n2026-01-20,10:00,10:45,45,Title,1';
+
+  expect((await importText(text)).entries).toMatchObject([{ durationMin: 45 }]);
+});
