@@ -61,6 +61,7 @@ export function createActions(
   return {
     saveEntry: (entry) =>
       commitMutations(() => [
+        // Unlike putEntries, this also finds the old copy in a month that has not been read.
         { type: 'removeEntry', entryId: entry.id },
         ...listInsertMutations(entry),
       ]),

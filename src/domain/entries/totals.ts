@@ -25,14 +25,12 @@ export function calculateTotals(entries: readonly Entry[], range = UNBOUNDED_RAN
   let highImpactCount = 0;
 
   for (const entry of entries) {
-    const startsInRange = entry.startMs >= range.startMs;
-    const isWhole = startsInRange && entry.endMs <= range.endMs;
-    const clippedMin = getDurationMin(isWhole ? entry : clipRange(entry, range));
+    const clippedMin = getDurationMin(clipRange(entry, range));
     if (clippedMin === 0) continue;
     durationMin += clippedMin;
     const previousMin = minutesByCategoryId.get(entry.categoryId) ?? 0;
     minutesByCategoryId.set(entry.categoryId, previousMin + clippedMin);
-    if (startsInRange) {
+    if (entry.startMs >= range.startMs) {
       entryCount += 1;
       if (entry.highImpact) highImpactCount += 1;
     }

@@ -6,7 +6,7 @@ export const REMINDER_INTERVALS_MIN = [30, 60, 120] as const;
 
 export const intervalMinSchema = v.picklist(REMINDER_INTERVALS_MIN);
 
-const clockTimeSchema = v.pipe(v.string(), v.check(isClockTime));
+export const clockTimeSchema = v.pipe(v.string(), v.check(isClockTime));
 
 export const reminderSettingsSchema = v.object({
   enabled: v.boolean(),

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SuggestionChips } from '@/components/suggestion-chips';
 import { TextFieldStatus } from '@/components/text-field-status';
 import { MAX_TITLE_LENGTH } from '@/domain/entries/entry-rules';
+import { joinLines } from '@/domain/text/join-lines';
 import { useServices } from '@/services/services';
 import { useCategoryLookup } from '@/store/store-hooks';
 import { useTitleSuggestions } from '@/store/use-title-suggestions';
@@ -35,7 +36,7 @@ export function TitleField({ draft, storedTitle, error, onChange }: TitleFieldPr
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         value={draft.title}
-        onChangeText={(text) => onChange({ ...draft, title: text.replace(/[\r\n]+/g, ' ') })}
+        onChangeText={(text) => onChange({ ...draft, title: joinLines(text) })}
         style={styles.input}
       />
       <TextFieldStatus text={draft.title.trim()} maxLength={MAX_TITLE_LENGTH} error={error} />

@@ -5,9 +5,9 @@ import { findLatestEntry } from '@/domain/entries/default-range';
 import type { Entry, EntryValues } from '@/domain/entries/entry';
 import { findTimeError, FUTURE_TOLERANCE_MS, titleSchema } from '@/domain/entries/entry-rules';
 import { SUGGESTION_HISTORY_MS } from '@/domain/entries/suggest-titles';
-import { intervalMinSchema } from '@/domain/settings/reminder-settings';
+import { clockTimeSchema, intervalMinSchema } from '@/domain/settings/reminder-settings';
 import { foldText } from '@/domain/text/fold-text';
-import { isClockTime, toClockTime, type ClockTime } from '@/domain/time/clock-time';
+import { toClockTime, type ClockTime } from '@/domain/time/clock-time';
 import { addDays, combineDateAndTime, toLocalDate } from '@/domain/time/local-date';
 import { floorToMinutes, MINUTE_MS } from '@/domain/time/time-range';
 import type { NotificationAction, NotificationResponse } from '@/services/notifications';
@@ -28,7 +28,7 @@ const reminderDataSchema = v.object({
   route: v.literal('/entry/new'),
   intervalMin: intervalMinSchema,
   /** The time in the reminder's text. A late delivery keeps it from being derived. */
-  sinceTime: v.pipe(v.string(), v.check(isClockTime)),
+  sinceTime: clockTimeSchema,
 });
 
 export type ReminderData = v.InferOutput<typeof reminderDataSchema>;

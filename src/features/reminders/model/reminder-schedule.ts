@@ -37,17 +37,14 @@ export function countRemindersPerDay({
 export function calculateReminderTimes(settings: ReminderSettings, nowMs: number): ReminderTime[] {
   const todayIndex = getWeekdayIndex(toLocalDate(nowMs));
   const nowMin = toMinuteOfDay(toClockTime(nowMs));
+  const reminderCount = countRemindersPerDay(settings);
   // Each value is in clock minutes from the start of today.
   const offsetsMin = new Set<number>();
 
   for (const weekdayIndex of settings.activeWeekdays) {
     const activeFromMin =
       (weekdayIndex - todayIndex - 7) * MINUTES_PER_DAY + toMinuteOfDay(settings.activeFrom);
-    for (
-      let reminderNumber = 1;
-      reminderNumber <= countRemindersPerDay(settings);
-      reminderNumber += 1
-    ) {
+    for (let reminderNumber = 1; reminderNumber <= reminderCount; reminderNumber += 1) {
       let offsetMin = activeFromMin + reminderNumber * settings.intervalMin;
       while (offsetMin <= nowMin) offsetMin += MINUTES_PER_WEEK;
       offsetsMin.add(offsetMin);

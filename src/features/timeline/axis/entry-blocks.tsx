@@ -2,7 +2,9 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityActionEvent, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import type { CategoryLookup } from '@/domain/categories/category-queries';
 import { describeEntry } from '@/domain/formatting/describe-entry';
+import type { Formatter } from '@/domain/formatting/formatter';
 import { MINUTE_MS } from '@/domain/time/time-range';
 import { useCategoryLookup, useFormatter } from '@/store/store-hooks';
 import { useTheme } from '@/ui/theme';
@@ -40,7 +42,13 @@ type SharedProps = {
   commands: EntryCommands;
 };
 type EntryBlocksProps = SharedProps & { blocks: readonly Block[]; liftedEntryId?: string | null };
-type EntryBlockProps = SharedProps & { block: Block; isAdded: boolean; isLifted: boolean };
+type EntryBlockProps = SharedProps & {
+  block: Block;
+  isAdded: boolean;
+  isLifted: boolean;
+  formatter: Formatter;
+  getCategory: CategoryLookup;
+};
 
 /** The blocks of one day. Key it by date, so that a change of day animates no block. */
 export function EntryBlocks({
@@ -48,12 +56,16 @@ export function EntryBlocks({
   liftedEntryId,
   ...sharedProps
 }: EntryBlocksProps): ReactNode {
+  const formatter = useFormatter();
+  const getCategory = useCategoryLookup();
   const [initialEntries] = useState(() => new Set(blocks.map((block) => block.entry)));
   return blocks.map((block) => (
     <EntryBlock
       key={block.entry.id}
       {...sharedProps}
       block={block}
+      formatter={formatter}
+      getCategory={getCategory}
       isAdded={!initialEntries.has(block.entry)}
       isLifted={block.entry.id === liftedEntryId}
     />
@@ -67,12 +79,13 @@ const EntryBlock = memo(function EntryBlock({
   areaWidth,
   isAdded,
   isLifted,
+  formatter,
+  getCategory,
   commands,
 }: EntryBlockProps): ReactNode {
   const { entry, columnIndex, columnCount, isContinued } = block;
   const { getTint } = useTheme();
-  const formatter = useFormatter();
-  const category = useCategoryLookup()(entry.categoryId);
+  const category = getCategory(entry.categoryId);
   const [wasOpened, setWasOpened] = useState(false);
   // Only these blocks can be deleted in view. An exit animation on all of them slows a day switch.
   const canExit = isAdded || wasOpened;

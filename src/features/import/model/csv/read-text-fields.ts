@@ -2,6 +2,7 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@/domain/categories/category';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/domain/entries/entry-rules';
 import { fitsCodePoints, truncateText } from '@/domain/text/code-points';
 import { removeFormulaGuard } from '@/domain/text/formula-guard';
+import { joinLines } from '@/domain/text/join-lines';
 
 import { RowError } from '../import-errors';
 import { getCell, getRawCell, type Columns } from './columns';
@@ -72,10 +73,6 @@ function readFullTexts(
     projectName: joinLines(firstCategory?.trim() || activity),
     notes: getCell(cells, columns, 'notes'),
   };
-}
-
-function joinLines(text: string): string {
-  return text.replace(/[\r\n]+/g, ' ');
 }
 
 function parseFlag(text: string): boolean {
